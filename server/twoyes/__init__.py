@@ -1,0 +1,1 @@
+"""The Twoyes API server."""
