@@ -1,0 +1,12 @@
+import { configure } from '@testing-library/react-native';
+import { setUpTests } from 'react-native-reanimated';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+setUpTests();
+
+// The default of one second is too short for a first render on a busy machine.
+configure({ asyncUtilTimeout: 15_000 });
