@@ -11,6 +11,7 @@ import type { PushMessageSource, PushService } from './push.service';
 import type { ShareService } from './share.service';
 import type { SplashScreenService } from './splashScreen.service';
 import type { TokenStorageService } from './tokenStorage.service';
+import type { Transport } from './transport';
 
 /** Everything that the app needs from its device. The entry point passes it to `App`. */
 export interface Services {
@@ -30,4 +31,5 @@ export interface Services {
   share: ShareService;
   splashScreen: SplashScreenService;
   tokenStorage: TokenStorageService;
+  transport: Transport;
 }
