@@ -1,0 +1,78 @@
+import notifee, { AndroidImportance, AuthorizationStatus } from 'react-native-notify-kit';
+import { v4 as createUuid } from 'uuid';
+
+import { displayName } from '../../../app.json';
+import type { KeyValueStorageService } from '../keyValueStorage.service';
+import type { PushMessageSource, PushPermission, PushService } from '../push.service';
+import type { NotificationPressSource } from './notificationPresses';
+
+const PUSH_TOKEN_KEY = 'pushToken';
+
+const ANDROID_CHANNEL = {
+  id: 'decisions',
+  name: displayName,
+  importance: AndroidImportance.HIGH,
+  sound: 'default',
+};
+
+/** Android draws the icon outside the app, where the theme is not available. */
+const ANDROID_ICON = { smallIcon: 'ic_notification', color: '#E4760F' };
+
+const PUSH_PERMISSIONS: Record<AuthorizationStatus, PushPermission> = {
+  [AuthorizationStatus.NOT_DETERMINED]: 'undetermined',
+  [AuthorizationStatus.DENIED]: 'denied',
+  [AuthorizationStatus.AUTHORIZED]: 'granted',
+  [AuthorizationStatus.PROVISIONAL]: 'granted',
+};
+
+interface PushServiceDependencies {
+  messageSource: PushMessageSource;
+  pressSource: NotificationPressSource;
+  keyValueStorage: KeyValueStorageService;
+}
+
+/** Receives messages on the server's socket and shows local notifications, without a push vendor. */
+export function createPushService({
+  messageSource,
+  pressSource,
+  keyValueStorage,
+}: PushServiceDependencies): PushService {
+  return {
+    async register() {
+      const storedToken = await keyValueStorage.getItem(PUSH_TOKEN_KEY);
+      if (storedToken !== null) {
+        return storedToken;
+      }
+      const token = createUuid();
+      await keyValueStorage.setItem(PUSH_TOKEN_KEY, token);
+      return token;
+    },
+
+    onMessage: handler => messageSource.onPushMessage(handler),
+
+    async permission() {
+      const { authorizationStatus } = await notifee.getNotificationSettings();
+      return PUSH_PERMISSIONS[authorizationStatus];
+    },
+
+    async requestPermission() {
+      const { authorizationStatus } = await notifee.requestPermission();
+      return PUSH_PERMISSIONS[authorizationStatus];
+    },
+
+    async showNotification({ id, title, body, url }) {
+      await notifee.createChannel(ANDROID_CHANNEL);
+      await notifee.displayNotification({
+        id,
+        title,
+        body,
+        data: { url },
+        android: { channelId: ANDROID_CHANNEL.id, ...ANDROID_ICON },
+        ios: { sound: 'default' },
+      });
+    },
+
+    onNotificationPress: handler => pressSource.onPress(handler),
+    clearNotifications: () => notifee.cancelDisplayedNotifications(),
+  };
+}
