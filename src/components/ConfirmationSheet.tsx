@@ -1,0 +1,52 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from './Button';
+import { InlineError } from './InlineError';
+import { Sheet } from './Sheet/Sheet';
+
+interface ConfirmationSheetProps extends PropsWithChildren {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  errorMessage?: string | null;
+  isDestructive?: boolean;
+  isLoading?: boolean;
+  onConfirm: () => void;
+  onClose: () => void;
+}
+
+export function ConfirmationSheet({
+  title,
+  message,
+  confirmLabel,
+  errorMessage,
+  isDestructive = false,
+  isLoading,
+  onConfirm,
+  onClose,
+  children,
+}: ConfirmationSheetProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet
+      title={title}
+      subtitle={message}
+      onClose={onClose}
+      footer={
+        <>
+          <InlineError message={errorMessage} />
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'destructive' : 'primary'}
+            isLoading={isLoading}
+            onPress={onConfirm}
+          />
+          <Button label={t('actions.cancel')} variant="soft" onPress={onClose} />
+        </>
+      }
+    >
+      {children}
+    </Sheet>
+  );
+}

@@ -1,0 +1,132 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { ColorName } from '../libs/theme/colors';
+import { createThemedStyles } from '../libs/theme/createThemedStyles';
+import { sizes, spacing } from '../libs/theme/metrics';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { SwitchIndicator } from './SwitchIndicator';
+import { Touchable } from './Touchable';
+
+interface RowContentProps {
+  label: string;
+  labelColor?: ColorName;
+  description?: string;
+  leading?: ReactNode;
+  value?: string;
+}
+
+/** A row with a divider below it. It is static; the variants below make it a control. */
+export function ListRow({
+  label,
+  labelColor,
+  description,
+  leading,
+  value,
+  trailing,
+}: RowContentProps & { trailing?: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      {leading}
+      <View style={styles.labels}>
+        <AppText color={labelColor}>{label}</AppText>
+        {description !== undefined && (
+          <AppText variant="footnote" color="textSecondary">
+            {description}
+          </AppText>
+        )}
+      </View>
+      {value !== undefined && (
+        <AppText variant="subhead" color="textSecondary" style={styles.value}>
+          {value}
+        </AppText>
+      )}
+      {trailing}
+    </View>
+  );
+}
+
+interface NavigationRowProps extends RowContentProps {
+  onPress: () => void;
+}
+
+export function NavigationRow({ onPress, ...content }: NavigationRowProps): ReactElement {
+  return (
+    <Touchable
+      aria-label={[content.label, content.value].filter(Boolean).join(', ')}
+      accessibilityHint={content.description}
+      onPress={() => onPress()}
+    >
+      <ListRow
+        {...content}
+        trailing={<Icon name="chevron-forward" size={18} color="textSecondary" />}
+      />
+    </Touchable>
+  );
+}
+
+interface SwitchRowProps extends RowContentProps {
+  isOn: boolean;
+  isDisabled?: boolean;
+  onChange: (isOn: boolean) => void;
+}
+
+export function SwitchRow({
+  isOn,
+  isDisabled,
+  onChange,
+  ...content
+}: SwitchRowProps): ReactElement {
+  return (
+    <Touchable
+      role="switch"
+      aria-label={content.label}
+      aria-checked={isOn}
+      accessibilityHint={content.description}
+      disabled={isDisabled}
+      onPress={() => onChange(!isOn)}
+    >
+      <ListRow {...content} trailing={<SwitchIndicator isOn={isOn} isDisabled={isDisabled} />} />
+    </Touchable>
+  );
+}
+
+interface RadioRowProps extends RowContentProps {
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function RadioRow({ isSelected, onPress, ...content }: RadioRowProps): ReactElement {
+  const indicator = isSelected ? (
+    <Icon name="checkmark-circle" size={24} color="accent" />
+  ) : (
+    <Icon name="ellipse-outline" size={24} color="track" />
+  );
+  return (
+    <Touchable
+      role="radio"
+      aria-label={content.label}
+      aria-checked={isSelected}
+      accessibilityHint={content.description}
+      onPress={() => onPress()}
+    >
+      <ListRow {...content} trailing={indicator} />
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  row: {
+    alignItems: 'center',
+    borderBottomColor: colors.border,
+    borderBottomWidth: 1,
+    flexDirection: 'row',
+    gap: spacing.md,
+    minHeight: sizes.button,
+    paddingVertical: spacing.sm,
+  },
+  labels: { flex: 1 },
+  value: { maxWidth: '50%', textAlign: 'right' },
+}));

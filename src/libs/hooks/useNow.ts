@@ -1,0 +1,17 @@
+import { useEffect, useState } from 'react';
+
+/**
+ * Returns the current time in milliseconds and re-renders the caller every `intervalMs`.
+ * Call it in the smallest component that shows the time, so that a tick re-renders no list.
+ */
+export function useNow(intervalMs: number): number {
+  const [, setTickCount] = useState(0);
+
+  useEffect(() => {
+    const timer = setInterval(() => setTickCount(count => count + 1), intervalMs);
+    return () => clearInterval(timer);
+  }, [intervalMs]);
+
+  // Read on each render: a time kept in state would lag behind a deadline that has just arrived.
+  return Date.now();
+}

@@ -1,0 +1,10 @@
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, screen: 20, xl: 24, xxl: 32 } as const;
+
+export const radii = { field: 12, tile: 16, card: 20, sheet: 24, pill: 999 } as const;
+
+export const sizes = { touchTarget: 44, button: 52, header: 56, thumbnail: 56 } as const;
+
+export const ANIMATION_DURATION_MS = 200;
+
+/** Below this window height, pictures shrink so that a screen's main action stays in view. */
+export const SHORT_WINDOW_HEIGHT = 700;
