@@ -1,0 +1,1 @@
+"""What every HTTP route shares: validation, error responses and the OpenAPI description."""

@@ -1,0 +1,7 @@
+"""The source of every timestamp that the server stores or compares."""
+
+from datetime import UTC, datetime
+
+
+def get_current_time() -> datetime:
+    return datetime.now(UTC)

@@ -1,0 +1,1 @@
+"""Couples: pairing, invites, and the lock that every write of a couple takes."""

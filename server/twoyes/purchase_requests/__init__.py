@@ -1,0 +1,1 @@
+"""Purchase requests: the state machine, the timeline and History."""

@@ -1,0 +1,1 @@
+"""Sliding-window rate limits, counted in PostgreSQL so that they hold while Redis is down."""

@@ -1,0 +1,1 @@
+"""A couple's shared rules, and the changes that one partner proposes and the other confirms."""
