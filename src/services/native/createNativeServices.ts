@@ -1,4 +1,5 @@
 import type { Services } from '../services';
+import { networkTransport } from '../transport';
 import { getApiUrl } from './apiUrl';
 import { createAppStateService } from './appState.service';
 import { createBiometricsService } from './biometrics.service';
@@ -37,5 +38,6 @@ export function createNativeServices(): Services {
     share: createShareService(),
     splashScreen: createSplashScreenService(),
     tokenStorage: createTokenStorageService(),
+    transport: networkTransport,
   };
 }

@@ -1,7 +1,9 @@
+import escapeHtml from 'escape-html';
+import { Platform } from 'react-native';
 import notifee, { AndroidImportance, AuthorizationStatus } from 'react-native-notify-kit';
 import { v4 as createUuid } from 'uuid';
 
-import { displayName } from '../../../app.json';
+import { displayName, notificationColor } from '../../../app.json';
 import type { KeyValueStorageService } from '../keyValueStorage.service';
 import type { PushMessageSource, PushPermission, PushService } from '../push.service';
 import type { NotificationPressSource } from './notificationPresses';
@@ -15,9 +17,6 @@ const ANDROID_CHANNEL = {
   sound: 'default',
 };
 
-/** Android draws the icon outside the app, where the theme is not available. */
-const ANDROID_ICON = { smallIcon: 'ic_notification', color: '#E4760F' };
-
 const PUSH_PERMISSIONS: Record<AuthorizationStatus, PushPermission> = {
   [AuthorizationStatus.NOT_DETERMINED]: 'undetermined',
   [AuthorizationStatus.DENIED]: 'denied',
@@ -29,6 +28,11 @@ interface PushServiceDependencies {
   messageSource: PushMessageSource;
   pressSource: NotificationPressSource;
   keyValueStorage: KeyValueStorageService;
+}
+
+/** The library renders `text` as HTML on Android, and `text` may contain a partner's name. */
+function escapeNotificationText(text: string): string {
+  return Platform.OS === 'android' ? escapeHtml(text) : text;
 }
 
 /** Receives messages on the server's socket and shows local notifications, without a push vendor. */
@@ -64,10 +68,14 @@ export function createPushService({
       await notifee.createChannel(ANDROID_CHANNEL);
       await notifee.displayNotification({
         id,
-        title,
-        body,
+        title: escapeNotificationText(title),
+        body: escapeNotificationText(body),
         data: { url },
-        android: { channelId: ANDROID_CHANNEL.id, ...ANDROID_ICON },
+        android: {
+          channelId: ANDROID_CHANNEL.id,
+          smallIcon: 'ic_notification',
+          color: notificationColor,
+        },
         ios: { sound: 'default' },
       });
     },
