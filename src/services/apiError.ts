@@ -7,7 +7,8 @@ export type FailureCode = ErrorCode | 'offline' | 'unreachable' | 'cancelled' | 
 
 interface ResponseDetails {
   status: number;
-  retryAfterSeconds: number | null;
+  /** 0 if the response has no `Retry-After` header. */
+  retryAfterSeconds: number;
 }
 
 export class ApiError extends Error {
@@ -47,7 +48,7 @@ export function convertToApiError(error: unknown): ApiError {
   }
   return new ApiError(response.data?.code ?? CODE_BY_STATUS[response.status] ?? 'unknown', {
     status: response.status,
-    retryAfterSeconds: Number(response.headers['retry-after']) || null,
+    retryAfterSeconds: Number(response.headers['retry-after']) || 0,
   });
 }
 
@@ -57,6 +58,10 @@ export function getFailureCode(error: unknown): FailureCode {
 
 export function getResponseStatus(error: unknown): number | undefined {
   return error instanceof ApiError ? error.response?.status : undefined;
+}
+
+export function getRetryAfterSeconds(error: unknown): number {
+  return error instanceof ApiError && error.response ? error.response.retryAfterSeconds : 0;
 }
 
 /** Returns whether the same call may succeed later: a network error, 408, 429 or 5xx. */

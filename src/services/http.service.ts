@@ -5,6 +5,9 @@ import type { Transport } from './transport';
 
 const TIMEOUT_MS = 15_000;
 
+/** On a weak signal, a photo would exceed `TIMEOUT_MS` on every attempt. */
+export const FILE_TRANSFER_TIMEOUT_MS = 120_000;
+
 /** Every failed call rejects with an `ApiError`. */
 export type HttpClient = AxiosInstance;
 

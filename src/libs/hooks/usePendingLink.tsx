@@ -1,0 +1,48 @@
+import { noop } from '@tanstack/react-query';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactElement,
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
+
+import { useRequiredContext } from './useRequiredContext';
+import { useServices } from './useServices';
+
+interface PendingLinkState {
+  /** The latest `twoyes://` URL that navigation has not opened yet. */
+  pendingLink: string | null;
+  openLink(url: string): void;
+  clearPendingLink(): void;
+}
+
+const PendingLinkContext = createContext<PendingLinkState | null>(null);
+
+/** Holds a link while it waits behind sign-in or the app lock. */
+export function PendingLinkProvider({ children }: PropsWithChildren): ReactElement {
+  const { linking } = useServices();
+  const [pendingLink, setPendingLink] = useState<string | null>(null);
+
+  useEffect(() => {
+    linking
+      .getInitialUrl()
+      .then(initialUrl => setPendingLink(laterUrl => laterUrl ?? initialUrl))
+      .catch(noop);
+    return linking.onUrl(setPendingLink);
+  }, [linking]);
+
+  const clearPendingLink = useCallback(() => setPendingLink(null), []);
+  const state = useMemo(
+    () => ({ pendingLink, openLink: setPendingLink, clearPendingLink }),
+    [pendingLink, clearPendingLink],
+  );
+
+  return <PendingLinkContext value={state}>{children}</PendingLinkContext>;
+}
+
+export function usePendingLink(): PendingLinkState {
+  return useRequiredContext(PendingLinkContext, 'PendingLinkProvider');
+}

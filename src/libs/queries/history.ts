@@ -1,0 +1,67 @@
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useCallback, useMemo } from 'react';
+
+import type { PurchaseRequestPage } from '../../types/api.generated';
+import { type HistoryFilters, queryKeys } from '../cache/queryKeys';
+import { flattenHistory } from '../cache/requestCache';
+import { useCouple } from '../hooks/useCouple';
+import { useSession } from '../hooks/useSession';
+import { addSendingState, type DisplayedRequest } from '../queue/displayedRequest';
+import { useQueuedActions } from '../queue/useQueuedActions';
+import type { QueryState } from './queryState';
+
+/** Each search makes a query of its own, so filtered results are neither persisted nor kept long. */
+const FILTERED_QUERY_OPTIONS = { gcTime: 5 * 60_000, meta: { isMemoryOnly: true } };
+
+interface HistoryState extends QueryState<DisplayedRequest[]> {
+  /** `data` still belongs to the previous filters. */
+  isPlaceholderData: boolean;
+  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
+  isFetchNextPageError: boolean;
+  /** Does nothing at the end of the list, or while the next page is loading. */
+  loadNextPage(): void;
+}
+
+/** Returns the closed requests of the current couple, or of the past one with `coupleId`. */
+export function useHistory(filters: HistoryFilters, coupleId?: string): HistoryState {
+  const { http } = useSession();
+  const { couple } = useCouple(coupleId);
+  const actions = useQueuedActions();
+  const isFiltered = Object.values(filters).some(value => value !== undefined);
+
+  const query = useInfiniteQuery({
+    queryKey: queryKeys.history(couple.id, filters),
+    queryFn: async ({ pageParam: cursor }) => {
+      const params = { ...filters, state: 'closed', coupleId: couple.id, cursor };
+      return (await http.get<PurchaseRequestPage>('/requests', { params })).data;
+    },
+    initialPageParam: null as string | null,
+    getNextPageParam: page => page.nextCursor,
+    placeholderData: keepPreviousData,
+    ...(isFiltered && FILTERED_QUERY_OPTIONS),
+  });
+  const { data: history, fetchNextPage, hasNextPage, isFetchingNextPage } = query;
+
+  const data = useMemo(
+    () => history && flattenHistory(history).map(request => addSendingState(request, actions)),
+    [history, actions],
+  );
+
+  const loadNextPage = useCallback(() => {
+    if (hasNextPage && !isFetchingNextPage) {
+      fetchNextPage();
+    }
+  }, [fetchNextPage, hasNextPage, isFetchingNextPage]);
+
+  return {
+    data,
+    error: query.error,
+    refetch: query.refetch,
+    isPlaceholderData: query.isPlaceholderData,
+    hasNextPage,
+    isFetchingNextPage,
+    isFetchNextPageError: query.isFetchNextPageError,
+    loadNextPage,
+  };
+}

@@ -1,0 +1,85 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import type { FileStorageService } from '../../services/fileStorage.service';
+import type { PurchaseRequest } from '../../types/api.generated';
+import { queryKeys } from '../cache/queryKeys';
+import { useServices } from '../hooks/useServices';
+import { useSession } from '../hooks/useSession';
+import { getPhotoPath } from '../queue/queueStore';
+import type { Session } from '../session/session';
+import { downloadFile } from '../storage/downloadFile';
+import { getUserDirectory } from '../storage/userData';
+
+const MAX_CACHED_PHOTOS = 200;
+
+type PhotoSize = 'thumbnail' | 'full';
+type PhotoOwner = Pick<PurchaseRequest, 'id' | 'hasPhoto'>;
+
+/**
+ * Returns a local URI for the request's photo, or null if it has none or none has loaded. The
+ * thumbnail stands in for a `full` photo that is not downloaded yet.
+ */
+export function usePhotoUri(request: PhotoOwner, size: PhotoSize): string | null {
+  const unsentUri = useFileUri(useUnsentPhotoPath(request.id));
+  const thumbnailUri = useDownloadedPhotoUri(request.id, 'thumbnail', request.hasPhoto);
+  const fullUri = useDownloadedPhotoUri(request.id, 'full', request.hasPhoto && size === 'full');
+  return unsentUri ?? fullUri ?? thumbnailUri;
+}
+
+/** Returns the URI of the stored file at `path`, such as a photo from `usePickPhoto`. */
+export function useFileUri(path: string | null): string | null {
+  const { fileStorage } = useServices();
+  const { data: uri } = useQuery({
+    queryKey: queryKeys.fileUri(path),
+    queryFn: path === null ? skipToken : () => fileStorage.getFileUri(path),
+    staleTime: Infinity,
+  });
+  return uri ?? null;
+}
+
+/** The path is kept after the upload, so that the picture does not vanish during the download. */
+function useUnsentPhotoPath(requestId: string): string | null {
+  const { queue } = useSession().stores;
+  return useMemo(() => {
+    const actions = queue.getState().actions.filter(action => action.requestId === requestId);
+    return actions.map(getPhotoPath).find(path => path !== null) ?? null;
+  }, [queue, requestId]);
+}
+
+function useDownloadedPhotoUri(
+  requestId: string,
+  size: PhotoSize,
+  isEnabled: boolean,
+): string | null {
+  const { fileStorage } = useServices();
+  const session = useSession();
+  const { data: uri = null } = useQuery({
+    queryKey: queryKeys.photo(requestId, size),
+    queryFn: () => loadPhoto(session, fileStorage, requestId, size),
+    enabled: isEnabled,
+    staleTime: Infinity,
+  });
+  return isEnabled ? uri : null;
+}
+
+/** A photo is set only once, so a cached file is never out of date. */
+async function loadPhoto(
+  { http, userId }: Session,
+  fileStorage: FileStorageService,
+  requestId: string,
+  size: PhotoSize,
+): Promise<string> {
+  const directory = getUserDirectory(userId, 'photos');
+  const path = `${directory}/${requestId}-${size}.jpg`;
+  const cachedUri = await fileStorage.getFileUri(path);
+  if (cachedUri !== null) {
+    return cachedUri;
+  }
+
+  const url = `/requests/${requestId}/photo?size=${size}`;
+  const uri = await downloadFile(http, fileStorage, { url, path });
+  const oldestPaths = (await fileStorage.listFiles(directory)).slice(0, -MAX_CACHED_PHOTOS);
+  await Promise.allSettled(oldestPaths.map(oldPath => fileStorage.removePath(oldPath)));
+  return uri;
+}

@@ -1,0 +1,20 @@
+import type { FileStorageService } from '../../services/fileStorage.service';
+import { FILE_TRANSFER_TIMEOUT_MS, type HttpClient } from '../../services/http.service';
+
+/** Saves the response for `url` at `path`, and returns the file's URI. */
+export async function downloadFile(
+  http: HttpClient,
+  fileStorage: FileStorageService,
+  { url, path }: { url: string; path: string },
+): Promise<string> {
+  const response = await http.get<ArrayBuffer>(url, {
+    responseType: 'arraybuffer',
+    timeout: FILE_TRANSFER_TIMEOUT_MS,
+  });
+  await fileStorage.writeFile(path, response.data);
+  const uri = await fileStorage.getFileUri(path);
+  if (uri === null) {
+    throw new Error(`path ${path} does not exist after it was written`);
+  }
+  return uri;
+}

@@ -1,0 +1,19 @@
+import type { z } from 'zod';
+
+/** One key of the key-value storage. */
+export interface StorageItem {
+  readText(): Promise<string | null>;
+  writeText(text: string): Promise<void>;
+}
+
+/** Returns null if `storedText` is missing, is not JSON or does not match `schema`. */
+export function parseStoredText<Value>(
+  storedText: string | null,
+  schema: z.ZodType<Value>,
+): Value | null {
+  try {
+    return storedText === null ? null : schema.parse(JSON.parse(storedText));
+  } catch {
+    return null;
+  }
+}
