@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react';
+import { createRoot } from 'react-dom/client';
+import './fonts.css';
+
+export function renderPage(content: ReactNode): void {
+  const container = document.getElementById('root');
+  if (container === null) {
+    throw new Error('The page has no element with the id "root"');
+  }
+  createRoot(container).render(content);
+}
