@@ -1,0 +1,3 @@
+import path from 'node:path';
+
+export const SAMPLE_PHOTO_PATH = path.join(__dirname, 'armchair.jpg');
