@@ -1,0 +1,43 @@
+// Builds the release bundles of both platforms and compiles them to Hermes bytecode. This needs
+// no platform SDK, and it fails on imports and syntax that only the browser preview accepts.
+const { execFileSync } = require('node:child_process');
+const { mkdirSync, statSync } = require('node:fs');
+const path = require('node:path');
+
+const MAX_BUNDLE_BYTES = 4_000_000;
+const OUTPUT_DIRECTORY = 'build/bundles';
+const HERMESC_DIRECTORIES = { darwin: 'osx-bin', linux: 'linux64-bin' };
+const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORIES[process.platform]}/hermesc`;
+
+function formatSize(byteCount) {
+  return `${(byteCount / 1_000_000).toFixed(2)} MB`;
+}
+
+function buildBundle(platform) {
+  const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.jsbundle`);
+  const options = ['--dev=false', '--entry-file=index.js', `--platform=${platform}`];
+  execFileSync('react-native', ['bundle', ...options, `--bundle-output=${bundlePath}`], {
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+  return bundlePath;
+}
+
+function compileBundle(bundlePath) {
+  const bytecodePath = `${bundlePath}.hbc`;
+  execFileSync(HERMESC_PATH, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath]);
+  return bytecodePath;
+}
+
+mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+for (const platform of ['android', 'ios']) {
+  const bundlePath = buildBundle(platform);
+  const bundleBytes = statSync(bundlePath).size;
+  const bytecodeBytes = statSync(compileBundle(bundlePath)).size;
+  console.log(
+    `${platform}: ${formatSize(bundleBytes)} of JavaScript, ${formatSize(bytecodeBytes)} of bytecode`,
+  );
+  if (bundleBytes > MAX_BUNDLE_BYTES) {
+    console.error(`${bundlePath} exceeds the limit of ${formatSize(MAX_BUNDLE_BYTES)}.`);
+    process.exitCode = 1;
+  }
+}
