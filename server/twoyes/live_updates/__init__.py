@@ -1,0 +1,1 @@
+"""Socket.IO events that keep the open screens of both partners current."""
