@@ -1,0 +1,1 @@
+"""A couple's History as a CSV file."""

@@ -1,0 +1,73 @@
+"""Re-encodes an upload as upright JPEG files without its EXIF, GPS, XMP or comment data."""
+
+import threading
+from io import BytesIO
+
+import gevent
+from gevent.util import wrap_errors
+from PIL import Image, ImageOps
+
+from twoyes.errors import ErrorCode, UnprocessableError
+from twoyes.photos.models import PhotoSize
+
+ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "GIF")
+MAX_PIXEL_COUNT = 50_000_000
+MAX_DIMENSIONS = {PhotoSize.FULL: (2048, 2048), PhotoSize.THUMBNAIL: (480, 480)}
+JPEG_QUALITY = 85
+
+# A decoded image of the maximum size takes 200 MB.
+_decoding_semaphore = threading.BoundedSemaphore(2)
+
+
+def encode_photo(upload: bytes) -> dict[PhotoSize, bytes]:
+    """Return a JPEG file for each size, or raise `invalid_image` or `image_too_large`.
+
+    The work runs on a native thread, where Pillow releases the GIL, so other greenlets continue.
+    """
+    # gevent prints an exception that leaves a thread, so a refusal comes back as the result.
+    encode = wrap_errors((UnprocessableError,), _encode_sizes)
+    with _decoding_semaphore:
+        result: dict[PhotoSize, bytes] | UnprocessableError
+        result = gevent.get_hub().threadpool.apply(encode, (upload,))
+    if isinstance(result, UnprocessableError):
+        raise result
+    return result
+
+
+def _encode_sizes(upload: bytes) -> dict[PhotoSize, bytes]:
+    image = _decode_image(upload)
+    return {size: _encode_jpeg(image, MAX_DIMENSIONS[size]) for size in PhotoSize}
+
+
+def _decode_image(upload: bytes) -> Image.Image:
+    """Return the upright image, scaled down to the full size."""
+    too_large_error = UnprocessableError(
+        ErrorCode.IMAGE_TOO_LARGE, f"the image has more than {MAX_PIXEL_COUNT:,} pixels"
+    )
+    try:
+        # This reads only the header, so an oversized image is refused before it is decoded.
+        image = Image.open(BytesIO(upload), formats=ACCEPTED_FORMATS)
+        if image.width * image.height > MAX_PIXEL_COUNT:
+            raise too_large_error
+        image.thumbnail(MAX_DIMENSIONS[PhotoSize.FULL])
+        return ImageOps.exif_transpose(image)
+    except Image.DecompressionBombError as error:
+        raise too_large_error from error
+    except (OSError, SyntaxError, ValueError) as error:
+        raise UnprocessableError(
+            ErrorCode.INVALID_IMAGE, f"the body is not a valid image in one of {ACCEPTED_FORMATS}"
+        ) from error
+
+
+def _encode_jpeg(image: Image.Image, max_dimensions: tuple[int, int]) -> bytes:
+    # A new image has none of the upload's metadata, and puts white behind transparent pixels.
+    canvas = Image.new("RGB", image.size, "white")
+    pixels = image.convert("RGBA")
+    canvas.paste(pixels, mask=pixels)
+    canvas.thumbnail(max_dimensions)
+
+    # Without its colour profile, a phone's wide-gamut photo looks desaturated.
+    icc_profile = image.info.get("icc_profile") if image.mode in ("RGB", "RGBA") else None
+    output = BytesIO()
+    canvas.save(output, "JPEG", quality=JPEG_QUALITY, icc_profile=icc_profile)
+    return output.getvalue()
