@@ -54,6 +54,7 @@ export default defineConfig({
       ...serverOptions,
       name: 'Server',
       command: `poetry -C server run python -m dev --temporary --api-port ${apiPort} --tools-port ${toolsPort}`,
+      env: { LOG_LEVEL: 'WARNING' },
       url: `http://127.0.0.1:${apiPort}/health`,
     },
   ],

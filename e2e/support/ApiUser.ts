@@ -61,7 +61,7 @@ export class ApiUser {
     return category.id;
   }
 
-  proposeRuleChange(body: RuleChangeBody): Promise<RuleChange> {
+  proposeRuleChange(body: RuleChangeBody): Promise<Pick<RuleChange, 'id'>> {
     return readBody(this.api.POST('/rule-changes', { body }));
   }
 
