@@ -48,6 +48,11 @@ export function flushPromises(): Promise<void> {
   return act(async () => {});
 }
 
+/** Needs `jest.useFakeTimers()`. */
+export function advanceTime(durationMs: number): Promise<void> {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
 // By default TanStack Query notifies React from a timer, which would fire outside `act`.
 notifyManager.setScheduler(callback => Promise.resolve().then(callback));
 

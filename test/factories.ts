@@ -1,3 +1,5 @@
+import type { CreateRequestInput } from '../src/libs/queries/requestActions';
+import type { RequestDraft } from '../src/libs/session/userStores';
 import type {
   Agreement,
   BuiltinCategoryKey,
@@ -240,4 +242,35 @@ export function buildNotification(overrides: Partial<Notification> = {}): Notifi
     createdAt: CREATED_AT,
     ...overrides,
   };
+}
+
+export function buildNewRequest(overrides: Partial<CreateRequestInput> = {}): CreateRequestInput {
+  return {
+    title: 'Rain jacket',
+    amountMinor: 8900,
+    categoryId: 'clothing',
+    link: null,
+    reason: null,
+    manual: false,
+    photoPath: null,
+    ...overrides,
+  };
+}
+
+export function buildDraft(overrides: Partial<RequestDraft> = {}): RequestDraft {
+  return {
+    title: 'Rain ja',
+    amount: '89,',
+    categoryId: 'clothing',
+    link: '',
+    reason: '',
+    manual: false,
+    photoPath: null,
+    ...overrides,
+  };
+}
+
+/** Builds `count` requests with the ids `request-1`, `request-2` and so on. */
+export function buildRequests(count: number, buildItem = buildRequest): PurchaseRequestDetail[] {
+  return Array.from({ length: count }, (_, index) => buildItem({ id: `request-${index + 1}` }));
 }

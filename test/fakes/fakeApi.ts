@@ -46,15 +46,23 @@ export type FakeApi = ReturnType<typeof createFakeApi>;
 
 /** An axios adapter that answers from `defaultHandlers` and records every call. */
 export function createFakeApi(defaultHandlers: Record<Route, RouteHandler>) {
-  const handlers = { ...defaultHandlers };
+  const handlers: Partial<typeof defaultHandlers> = { ...defaultHandlers };
   const calls: ApiCall[] = [];
+
+  function getHandler(route: Route): RouteHandler {
+    const handler = handlers[route];
+    if (!handler) {
+      throw new ErrorReply('not_found');
+    }
+    return handler;
+  }
 
   const adapter: AxiosAdapter = async config => {
     const call = parseCall(config);
     calls.push(call);
     const response = { config, status: 200, statusText: '', headers: {} };
     try {
-      return { ...response, data: serializeBody(await handlers[call.route](call)) };
+      return { ...response, data: serializeBody(await getHandler(call.route)(call)) };
     } catch (error) {
       if (!(error instanceof ErrorReply)) {
         throw AxiosError.from(error, AxiosError.ERR_NETWORK, config);
@@ -83,7 +91,7 @@ export function createFakeApi(defaultHandlers: Record<Route, RouteHandler>) {
     },
     /** The server handles each call at once, but responds only when the result is called. */
     holdResponses(route: Route) {
-      const handler = handlers[route];
+      const handler = getHandler(route);
       let releaseResponses = () => {};
       const release = new Promise<void>(resolve => (releaseResponses = resolve));
       handlers[route] = async call => {
@@ -100,7 +108,7 @@ export function createFakeApi(defaultHandlers: Record<Route, RouteHandler>) {
 }
 
 function parseCall(config: InternalAxiosRequestConfig): ApiCall {
-  const [path] = (config.url ?? '').split('?');
+  const path = config.url ?? '';
   return {
     route: `${config.method?.toUpperCase()} ${path.replace(RESOURCE_PATH, '$1:id')}` as Route,
     id: RESOURCE_PATH.exec(path)?.[2] ?? '',

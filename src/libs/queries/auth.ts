@@ -1,11 +1,11 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import type { RequestCodeBody, SignInResponse, VerifyCodeBody } from '../../types/api.generated';
+import type { SendCodeBody, SignInResult, VerifyCodeBody } from '../../types/api.generated';
 import { useServices } from '../hooks/useServices';
 import { useSession, useSessionManager } from '../hooks/useSession';
 import { createApiClient } from '../session/session';
 
-export function useRequestCode(): UseMutationResult<void, Error, RequestCodeBody> {
+export function useRequestCode(): UseMutationResult<void, Error, SendCodeBody> {
   const services = useServices();
   return useMutation({
     mutationFn: async body => {
@@ -19,7 +19,7 @@ export function useVerifyCode(): UseMutationResult<void, Error, VerifyCodeBody> 
   const sessionManager = useSessionManager();
   return useMutation({
     mutationFn: async body => {
-      const { data } = await createApiClient(services).post<SignInResponse>('/auth/verify', body);
+      const { data } = await createApiClient(services).post<SignInResult>('/auth/verify', body);
       await sessionManager.signIn({ token: data.token, userId: data.user.id });
     },
   });

@@ -60,8 +60,10 @@ export function useExportHistory(): UseMutationResult<void, Error, { coupleId: s
   return useMutation({
     mutationFn: async ({ coupleId }) => {
       const fileName = `twoyes-history-${formatISO(new Date(), { representation: 'date' })}.csv`;
+      const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
       const uri = await downloadFile(http, fileStorage, {
         url: `/couples/${coupleId}/export`,
+        params: { timeZone },
         path: `${EXPORT_DIRECTORY}/${fileName}`,
       });
       await share.shareFile({ uri, fileName, mimeType: 'text/csv' });

@@ -77,8 +77,8 @@ async function loadPhoto(
     return cachedUri;
   }
 
-  const url = `/requests/${requestId}/photo?size=${size}`;
-  const uri = await downloadFile(http, fileStorage, { url, path });
+  const url = `/requests/${requestId}/photo`;
+  const uri = await downloadFile(http, fileStorage, { url, params: { size }, path });
   const oldestPaths = (await fileStorage.listFiles(directory)).slice(0, -MAX_CACHED_PHOTOS);
   await Promise.allSettled(oldestPaths.map(oldPath => fileStorage.removePath(oldPath)));
   return uri;

@@ -11,7 +11,7 @@ import { markResourceRead } from './notifications';
 // A queued write succeeds once it is stored on the device, offline too. If the server refuses it
 // later, `useDroppedActions` has the notice.
 
-type CreateRequestInput = NewRequest & { photoPath: string | null };
+export type CreateRequestInput = NewRequest & { photoPath: string | null };
 type TransitionInput = Omit<Transition, 'version'> & { request: PurchaseRequest };
 type CommentInput = { request: PurchaseRequest; note: string };
 

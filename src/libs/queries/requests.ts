@@ -1,11 +1,10 @@
-import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { notifyManager, type QueryKey, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useCallback, useEffect, useMemo, useSyncExternalStore } from 'react';
 
 import type {
   PurchaseRequest,
   PurchaseRequestDetail,
   PurchaseRequestPage,
-  RequestEvent,
 } from '../../types/api.generated';
 import { queryKeys } from '../cache/queryKeys';
 import {
@@ -16,20 +15,18 @@ import {
 } from '../cache/requestCache';
 import { useCouple } from '../hooks/useCouple';
 import { useSession } from '../hooks/useSession';
-import { addSendingState, type DisplayedRequest } from '../queue/displayedRequest';
+import {
+  addSendingState,
+  buildDisplayedDetail,
+  type DisplayedRequest,
+  type DisplayedRequestDetail,
+} from '../queue/displayedRequest';
 import { useQueuedActions, useUnsentRequests } from '../queue/useQueuedActions';
 import type { Session } from '../session/session';
 import type { QueryState } from './queryState';
 
 /** Also the polling interval while the device's clock is ahead of the server's. */
 const MIN_PAUSE_REFETCH_DELAY_MS = 5000;
-
-export interface DisplayedRequestDetail extends DisplayedRequest {
-  /** Null until the timeline has loaded. */
-  events: RequestEvent[] | null;
-  canComment: boolean;
-  reminderAvailableAt: string | null;
-}
 
 /** Returns every open request, newest first, including those that are not sent yet. */
 export function useOpenRequests(): QueryState<DisplayedRequest[]> {
@@ -57,30 +54,27 @@ export function useRequest(requestId: string): QueryState<DisplayedRequestDetail
   const session = useSession();
   const actions = useQueuedActions();
   const unsentRequest = useUnsentRequests().find(request => request.id === requestId);
-  const {
-    data: detail,
-    error,
-    refetch,
-  } = useQuery({ ...getRequestOptions(session, requestId), enabled: !unsentRequest });
+  const listedRequest = useListedRequest(requestId);
+  const query = useQuery({ ...getRequestOptions(session, requestId), enabled: !unsentRequest });
+  const detail = query.data ?? unsentRequest;
 
-  const data = useMemo(() => {
-    const listedRequest = findListedRequest(session.queryClient, requestId);
-    const isListNewer = listedRequest && (!detail || isNewerRequest(listedRequest, detail));
-    const request = isListNewer ? listedRequest : (detail ?? unsentRequest);
-    if (!request) {
-      return undefined;
-    }
-    const displayedRequest = addSendingState(request, actions);
-    const actionableDetail = isListNewer || displayedRequest.isSending ? undefined : detail;
-    return {
-      ...displayedRequest,
-      events: detail?.events ?? (unsentRequest ? [] : null),
-      canComment: actionableDetail?.canComment ?? false,
-      reminderAvailableAt: actionableDetail?.reminderAvailableAt ?? null,
-    };
-  }, [session, requestId, detail, unsentRequest, actions]);
+  const data = useMemo(
+    () => buildDisplayedDetail(detail, listedRequest, actions),
+    [detail, listedRequest, actions],
+  );
 
-  return { data, error, refetch };
+  // `refetch` ignores `enabled`, and the server would answer it with 404.
+  return { data, error: query.error, refetch: unsentRequest ? async () => {} : query.refetch };
+}
+
+function useListedRequest(requestId: string): PurchaseRequest | undefined {
+  const { queryClient } = useSession();
+  const subscribe = useCallback(
+    (onChange: () => void) =>
+      queryClient.getQueryCache().subscribe(notifyManager.batchCalls(onChange)),
+    [queryClient],
+  );
+  return useSyncExternalStore(subscribe, () => findListedRequest(queryClient, requestId));
 }
 
 /** Keeps the timeline of every open request in the cache, so that its Detail reads offline. */
@@ -105,14 +99,17 @@ async function prefetchDetails(session: Session, requests: PurchaseRequest[]): P
   }
 }
 
-function getRequestOptions({ http, queryClient }: Session, requestId: string) {
-  return queryOptions({
+function getRequestOptions(
+  { http, queryClient }: Session,
+  requestId: string,
+): { queryKey: QueryKey; queryFn(): Promise<PurchaseRequestDetail> } {
+  return {
     queryKey: queryKeys.request(requestId),
     queryFn: async () => {
       const url = `/requests/${encodeURIComponent(requestId)}`;
       return getNewestRequest(queryClient, (await http.get<PurchaseRequestDetail>(url)).data);
     },
-  });
+  };
 }
 
 function useOpenRequestsQuery(): UseQueryResult<PurchaseRequest[]> {

@@ -6,7 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import type { ProposeRuleChangeBody, RuleChange, Rules } from '../../types/api.generated';
+import type { RuleChange, RuleChangeBody, Rules } from '../../types/api.generated';
 import { refreshQueries } from '../cache/queryClient';
 import { queryKeys } from '../cache/queryKeys';
 import { useSession } from '../hooks/useSession';
@@ -24,11 +24,7 @@ export function useRuleChange(ruleChangeId: string): UseQueryResult<RuleChange> 
   });
 }
 
-export function useProposeRuleChange(): UseMutationResult<
-  RuleChange,
-  Error,
-  ProposeRuleChangeBody
-> {
+export function useProposeRuleChange(): UseMutationResult<RuleChange, Error, RuleChangeBody> {
   const { http, queryClient } = useSession();
   return useMutation({
     mutationFn: async body => (await http.post<RuleChange>('/rule-changes', body)).data,

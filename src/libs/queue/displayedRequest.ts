@@ -1,10 +1,25 @@
-import type { Category, PurchaseRequest } from '../../types/api.generated';
+import type {
+  Category,
+  PurchaseRequest,
+  PurchaseRequestDetail,
+  RequestEvent,
+} from '../../types/api.generated';
+import { isNewerRequest } from '../cache/requestCache';
 import type { CreateAction, QueuedAction } from './queueStore';
 
 export interface DisplayedRequest extends PurchaseRequest {
   /** An action is queued. Show "Sending…" instead of `status`; `availableActions` is empty. */
   isSending: boolean;
 }
+
+export interface DisplayedRequestDetail extends DisplayedRequest {
+  /** Null until the timeline has loaded. */
+  events: RequestEvent[] | null;
+  canComment: boolean;
+  reminderAvailableAt: string | null;
+}
+
+const NO_COMMENT_OR_REMINDER = { canComment: false, reminderAvailableAt: null };
 
 export function addSendingState(
   request: PurchaseRequest,
@@ -16,15 +31,33 @@ export function addSendingState(
   return { ...request, isSending, availableActions: isSending ? [] : request.availableActions };
 }
 
+/** Combines a request's detail and its list item, either of which may be missing or older. */
+export function buildDisplayedDetail(
+  detail: PurchaseRequestDetail | undefined,
+  listItem: PurchaseRequest | undefined,
+  actions: QueuedAction[],
+): DisplayedRequestDetail | undefined {
+  if (listItem && (!detail || isNewerRequest(listItem, detail))) {
+    const events = detail?.events ?? null;
+    return { ...addSendingState(listItem, actions), ...NO_COMMENT_OR_REMINDER, events };
+  }
+  if (!detail) {
+    return undefined;
+  }
+  const request = { ...detail, ...addSendingState(detail, actions) };
+  return request.isSending ? { ...request, ...NO_COMMENT_OR_REMINDER } : request;
+}
+
 /** Builds a request that the server does not know yet. Its outcome is not predicted. */
 export function buildUnsentRequest(
   action: CreateAction,
   requesterId: string,
   categories: Category[],
-): PurchaseRequest {
+): PurchaseRequestDetail {
   const category = categories.find(({ id }) => id === action.body.categoryId);
   return {
     ...action.body,
+    ...NO_COMMENT_OR_REMINDER,
     id: action.requestId,
     coupleId: action.coupleId,
     requesterId,
@@ -41,6 +74,7 @@ export function buildUnsentRequest(
     bought: false,
     hasPhoto: false,
     availableActions: [],
+    events: [],
     closedAt: null,
     createdAt: action.queuedAt,
     updatedAt: action.queuedAt,

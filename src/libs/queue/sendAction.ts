@@ -32,7 +32,7 @@ export async function sendAction(
     }
     case 'photo':
       return http.put(`${requestPath}/photo`, await fileStorage.readFile(action.photoPath), {
-        headers: { 'Content-Type': 'application/octet-stream' },
+        headers: { 'Content-Type': 'image/jpeg' },
         timeout: FILE_TRANSFER_TIMEOUT_MS,
       });
   }

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import type { PurchaseRequest, Rules } from '../../types/api.generated';
+import type { PurchaseRequestDetail, Rules } from '../../types/api.generated';
 import { queryKeys } from '../cache/queryKeys';
 import { useSession } from '../hooks/useSession';
 import { buildUnsentRequest } from './displayedRequest';
@@ -13,7 +13,7 @@ export function useQueuedActions(): QueuedAction[] {
 }
 
 /** Returns the queued new requests, newest first. */
-export function useUnsentRequests(): PurchaseRequest[] {
+export function useUnsentRequests(): PurchaseRequestDetail[] {
   const { queryClient, userId } = useSession();
   const actions = useQueuedActions();
 

@@ -1,0 +1,58 @@
+import { act } from '@testing-library/react-native';
+
+import { buildClosedRequest, buildCouple, buildMe, buildRequests } from '../../../test/factories';
+import { renderAppHook } from '../../../test/renderAppHook';
+import { useHistory } from './history';
+
+function renderHistory(requestCount: number) {
+  return renderAppHook(() => useHistory({}), {
+    requests: buildRequests(requestCount, buildClosedRequest),
+  });
+}
+
+it('loads one page at first', async () => {
+  const { result } = await renderHistory(31);
+
+  expect(result.current.data).toHaveLength(30);
+});
+
+it('appends the next page', async () => {
+  const { result } = await renderHistory(31);
+
+  await act(async () => result.current.loadNextPage());
+
+  expect(result.current.data).toHaveLength(31);
+});
+
+it('keeps the loaded rows when the next page fails', async () => {
+  const { device, result } = await renderHistory(31);
+  await device.setOnline(false);
+
+  await act(async () => result.current.loadNextPage());
+
+  expect(result.current).toMatchObject({ data: { length: 30 }, isFetchNextPageError: true });
+});
+
+it('passes the filters to the server', async () => {
+  const { api } = await renderAppHook(() => useHistory({ status: ['declined'], search: '%' }));
+
+  expect(api.getCalls('GET /requests').map(call => call.query)).toContainEqual({
+    state: 'closed',
+    status: ['declined'],
+    search: '%',
+    coupleId: 'couple-1',
+    cursor: null,
+  });
+});
+
+it('lists the requests of a past couple', async () => {
+  const { result } = await renderAppHook(() => useHistory({}, 'past'), {
+    me: buildMe({ pastCouples: [buildCouple({ id: 'past', status: 'dissolved' })] }),
+    requests: [
+      buildClosedRequest({ id: 'current' }),
+      buildClosedRequest({ id: 'earlier', coupleId: 'past' }),
+    ],
+  });
+
+  expect(result.current.data).toMatchObject([{ id: 'earlier' }]);
+});

@@ -1,0 +1,59 @@
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { render, userEvent } from '@testing-library/react-native';
+import type { ComponentType, FunctionComponent } from 'react';
+
+import { App } from '../src/App';
+import { AppProviders } from '../src/AppProviders';
+import { createEnvironment, type EnvironmentOptions, flushPromises } from './environment';
+import { WhenUserLoaded } from './WhenUserLoaded';
+
+const Stack = createNativeStackNavigator();
+
+/** Renders the whole app on a fake device and server. */
+export async function renderApp(options?: EnvironmentOptions) {
+  const environment = await createEnvironment(options);
+  render(<App services={environment.services} />);
+  await flushPromises();
+  return { ...environment, user: userEvent.setup() };
+}
+
+/** Renders one screen as the route `Subject`, above a blank route named `Previous`. */
+export async function renderScreen<Props>(
+  Screen: FunctionComponent<Props>,
+  { params, ...options }: EnvironmentOptions & { params?: object } = {},
+) {
+  const environment = await createEnvironment(options);
+  const navigation = createNavigationContainerRef();
+  let destination: { name?: string; params?: object } | undefined;
+
+  render(
+    <AppProviders services={environment.services}>
+      <WhenUserLoaded>
+        <NavigationContainer
+          ref={navigation}
+          initialState={{ routes: [{ name: 'Previous' }, { name: 'Subject', params }] }}
+          onUnhandledAction={action => (destination = action.payload)}
+        >
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="Previous" component={BlankScreen} />
+            <Stack.Screen name="Subject" component={Screen as ComponentType} />
+          </Stack.Navigator>
+        </NavigationContainer>
+      </WhenUserLoaded>
+    </AppProviders>,
+  );
+  await flushPromises();
+
+  /** Returns the route that the screen navigated to, although the navigator does not have it. */
+  function getCurrentRoute() {
+    const route = destination ?? navigation.getCurrentRoute();
+    return { name: route?.name, params: route?.params };
+  }
+
+  return { ...environment, user: userEvent.setup(), getCurrentRoute };
+}
+
+function BlankScreen() {
+  return null;
+}
