@@ -3,6 +3,7 @@
 from pathlib import Path
 
 from flask import Flask, Response
+from jwt import Key
 from sqlalchemy import make_url
 from werkzeug.middleware.proxy_fix import ProxyFix
 
@@ -51,6 +52,7 @@ def create_app(settings: Settings, push_sender: PushSender, file_storage: FileSt
     app.config.update(
         SECRET_KEY=settings.secret_key,
         MAX_CONTENT_LENGTH=MAX_JSON_BYTES,
+        JWT_SECRET_KEY=Key.load(settings.secret_key, "HS256"),
         # Seconds of clock skew between the server that issues a token and the next one to see it.
         JWT_DECODE_LEEWAY=60,
     )

@@ -15,7 +15,7 @@ def list_currency_codes() -> tuple[str, ...]:
     codes = {
         code
         for territory in LOCALE.territories
-        for code in numbers.get_territory_currencies(territory)
+        for code in numbers.get_territory_currencies(str(territory))
     }
     return tuple(sorted(codes))
 

@@ -129,9 +129,10 @@ class PurchaseRequest(Base):
             "(status = 'auto_approved') = (ask_reason IS NULL)", name="ask_reason_if_asked"
         ),
         CheckConstraint(
-            "(status = 'paused') = (pause_until IS NOT NULL)"
-            " AND (status = 'paused') = (paused_from_status IS NOT NULL)",
-            name="pause_fields_if_paused",
+            "(status = 'paused') = (pause_until IS NOT NULL)", name="pause_until_if_paused"
+        ),
+        CheckConstraint(
+            "(status = 'paused') = (paused_from_status IS NOT NULL)", name="paused_from_if_paused"
         ),
         CheckConstraint(
             "paused_from_status IN ('pending', 'compromise_proposed')", name="paused_from_open"
