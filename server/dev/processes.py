@@ -7,6 +7,7 @@ import sys
 from collections.abc import Iterator, Mapping
 from contextlib import contextmanager
 from pathlib import Path
+from typing import IO
 
 from dev.environment import SERVER_DIRECTORY
 
@@ -29,7 +30,7 @@ def build_beat_command(schedule_path: Path) -> list[str]:
 
 @contextmanager
 def run_process(
-    command: list[str], environment: Mapping[str, str], stderr: int | None = None
+    command: list[str], environment: Mapping[str, str], stderr: IO[str] | None = None
 ) -> Iterator[subprocess.Popen[bytes]]:
     """Start `command` with `environment` added to this process's, and stop it afterwards."""
     process = subprocess.Popen(

@@ -1,0 +1,34 @@
+"""Waits for the effects of other processes."""
+
+import socket
+import time
+
+import requests
+
+from dev.environment import LOOPBACK_HOST
+
+TIMEOUT_SECONDS = 60
+POLL_INTERVAL_SECONDS = 0.05
+
+
+def wait_until(get_result):
+    """Return the first truthy result of `get_result`, or raise TimeoutError."""
+    deadline = time.monotonic() + TIMEOUT_SECONDS
+    while time.monotonic() < deadline:
+        if result := get_result():
+            return result
+        time.sleep(POLL_INTERVAL_SECONDS)
+    raise TimeoutError(f"no truthy result within {TIMEOUT_SECONDS} seconds")
+
+
+def is_port_open(port):
+    with socket.socket() as client:
+        return client.connect_ex((LOOPBACK_HOST, port)) == 0
+
+
+def wait_for_api(port):
+    """Return the URL of the API on `port` once it is healthy."""
+    api_url = f"http://{LOOPBACK_HOST}:{port}"
+    wait_until(lambda: is_port_open(port))
+    requests.get(f"{api_url}/health", timeout=TIMEOUT_SECONDS).raise_for_status()
+    return api_url
