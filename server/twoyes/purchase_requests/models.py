@@ -2,7 +2,14 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, ForeignKey, ForeignKeyConstraint, Index, UniqueConstraint
+from sqlalchemy import (
+    CheckConstraint,
+    ForeignKey,
+    ForeignKeyConstraint,
+    Index,
+    UniqueConstraint,
+    text,
+)
 from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
 
 from twoyes.clock import get_current_time
@@ -155,9 +162,10 @@ class PurchaseRequest(Base):
         Index(None, "couple_id", "status", "closed_at", "id"),
         Index(None, "couple_id", "category_id", "closed_at", "id"),
         Index(
-            None,
+            "ix_purchase_requests_search",
             "couple_id",
             "search_title",
+            text("string_to_array(search_title, NULL)"),
             postgresql_using="gin",
             postgresql_ops={"search_title": "gin_trgm_ops"},
         ),

@@ -14,7 +14,7 @@ from twoyes.purchase_requests.access import HAS_REQUEST_ID, IS_VISIBLE_TO_USER
 from twoyes.purchase_requests.cursor import Cursor, encode_cursor
 from twoyes.purchase_requests.models import PurchaseRequest, RequestEvent
 from twoyes.purchase_requests.pauses import is_pause_expired, resume_couple_pauses
-from twoyes.purchase_requests.search import normalize_search_text
+from twoyes.purchase_requests.search import build_search_condition
 from twoyes.purchase_requests.serialization import AnyRow, serialize_detail_row, serialize_list_row
 from twoyes.users.models import User
 
@@ -79,8 +79,7 @@ def _build_filters(query: schemas.RequestListQuery) -> Iterator[ColumnElement[bo
     if query.closed_before:
         yield PurchaseRequest.closed_at < query.closed_before
     if query.search:
-        search_text = normalize_search_text(query.search)
-        yield PurchaseRequest.search_title.contains(search_text, autoescape=True)
+        yield build_search_condition(PurchaseRequest.search_title, query.search)
 
 
 def _build_cursor(item: schemas.PurchaseRequest) -> str:

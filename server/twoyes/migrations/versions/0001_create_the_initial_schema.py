@@ -352,14 +352,6 @@ def upgrade() -> None:
         postgresql_where="closed_at IS NULL",
     )
     op.create_index(
-        op.f("ix_purchase_requests_couple_id_search_title"),
-        "purchase_requests",
-        ["couple_id", "search_title"],
-        unique=False,
-        postgresql_using="gin",
-        postgresql_ops={"search_title": "gin_trgm_ops"},
-    )
-    op.create_index(
         op.f("ix_purchase_requests_couple_id_status_closed_at_id"),
         "purchase_requests",
         ["couple_id", "status", "closed_at", "id"],
@@ -371,6 +363,14 @@ def upgrade() -> None:
         ["pause_until"],
         unique=False,
         postgresql_where="pause_until IS NOT NULL",
+    )
+    op.create_index(
+        "ix_purchase_requests_search",
+        "purchase_requests",
+        ["couple_id", "search_title", sa.literal_column("string_to_array(search_title, NULL)")],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_title": "gin_trgm_ops"},
     )
 
     op.create_table(
