@@ -1,20 +1,34 @@
 """The base classes of request and response schemas. JSON is camelCase; Python is snake_case."""
 
-from pydantic import AliasGenerator, BaseModel, ConfigDict, Field
+from pydantic import AliasGenerator, BaseModel, ConfigDict, Field, field_validator
 from pydantic.alias_generators import to_camel
+from pydantic_core import PydanticCustomError
 
 from twoyes.errors import ErrorCode
 
 
 class InputSchema(BaseModel):
-    """A JSON body or a query string. Unknown fields are ignored, so a newer app can send them."""
+    """A JSON body or a query string.
+
+    Text is trimmed, and its length then counts code points. Unknown fields are ignored, so that a
+    newer app can send them.
+    """
 
     model_config = ConfigDict(
         alias_generator=to_camel,
         validate_by_name=True,
         serialize_by_alias=True,
+        str_strip_whitespace=True,
         use_attribute_docstrings=True,
     )
+
+    @field_validator("*")
+    @classmethod
+    def _reject_nul(cls, value: object) -> object:
+        # PostgreSQL cannot store this character.
+        if isinstance(value, str) and "\0" in value:
+            raise PydanticCustomError("nul_character", "String should not contain a NUL character")
+        return value
 
 
 class OutputSchema(BaseModel):

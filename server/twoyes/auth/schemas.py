@@ -4,7 +4,7 @@ from email_validator import EmailNotValidError, validate_email
 from pydantic import AfterValidator, Field
 from pydantic_core import PydanticCustomError
 
-from twoyes.api.fields import Text, TypedCode, WithoutNul
+from twoyes.api.fields import EnteredCode
 from twoyes.api.schemas import InputSchema, OutputSchema
 from twoyes.users.schemas import User
 
@@ -19,7 +19,7 @@ def _normalize_email(email: str) -> str:
 
 
 Email = Annotated[
-    Text,
+    str,
     Field(max_length=254, json_schema_extra={"format": "email"}),
     AfterValidator(_normalize_email),
 ]
@@ -31,11 +31,11 @@ class SendCodeBody(InputSchema):
 
 class VerifyCodeBody(InputSchema):
     email: Email
-    code: TypedCode
+    code: EnteredCode
 
 
 class PushTokenBody(InputSchema):
-    token: Annotated[Text, Field(min_length=1, max_length=4096), WithoutNul]
+    token: Annotated[str, Field(min_length=1, max_length=4096)]
 
 
 class SignInResult(OutputSchema):

@@ -37,7 +37,10 @@ def lock_active_couple(user: User) -> Couple:
 
 
 def lock_couples(couple_ids: Iterable[UUID | None]) -> dict[UUID | None, Couple]:
-    """Lock couples of any status in id order, and return those that exist by their id."""
+    """Lock couples of any status in id order, and return them by id.
+
+    None, such as the `couple_id` of an unpaired user, is skipped like any unknown id.
+    """
     couples = db.session.scalars(
         select(Couple)
         .where(Couple.id.in_(couple_ids))

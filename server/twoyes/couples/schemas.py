@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import AfterValidator, Field, StringConstraints, computed_field
 from pydantic_core import PydanticCustomError
 
-from twoyes.api.fields import Text, TypedCode
+from twoyes.api.fields import EnteredCode
 from twoyes.api.schemas import InputSchema, OutputSchema
 from twoyes.couples.currencies import get_currency_name, list_currency_codes
 from twoyes.couples.models import CoupleStatus
@@ -21,7 +21,7 @@ def _validate_currency(code: str) -> str:
 class CreateCoupleBody(InputSchema):
     display_name: DisplayName
     currency: Annotated[
-        Text,
+        str,
         StringConstraints(min_length=3, max_length=3, to_upper=True),
         AfterValidator(_validate_currency),
     ]
@@ -29,7 +29,7 @@ class CreateCoupleBody(InputSchema):
 
 class JoinCoupleBody(InputSchema):
     display_name: DisplayName
-    code: Annotated[TypedCode, AfterValidator(str.upper)]
+    code: Annotated[EnteredCode, AfterValidator(str.upper)]
 
 
 class Invite(OutputSchema):

@@ -19,13 +19,14 @@ from pydantic import (
 )
 from pydantic_core import PydanticCustomError
 
-from twoyes.api.fields import AmountMinor, EmptyAsNone, Text, WithoutNul
+from twoyes.api.fields import AmountMinor
 from twoyes.api.schemas import InputSchema, OutputSchema
 from twoyes.couples.models import BuiltinCategoryKey
 from twoyes.purchase_requests.cursor import Cursor, decode_cursor
 from twoyes.purchase_requests.models import AskReason, RequestEventType, RequestStatus
 from twoyes.purchase_requests.state_machine import RequestAction
 
+URL_ADAPTER = TypeAdapter(AnyHttpUrl)
 REQUIRED_FIELD_BY_ACTION = {
     RequestAction.APPROVE_WITH_CONDITIONS: "note",
     RequestAction.PROPOSE_COMPROMISE: "note",
@@ -37,15 +38,18 @@ def _validate_link(link: str) -> str | None:
     """Return `link` as it was typed if it is an http(s) URL, and None if it is empty."""
     if not link:
         return None
-    if not re.fullmatch(r"https?://\S+", link, re.IGNORECASE) or not AnyHttpUrl(link).host:
+    if not re.fullmatch(r"https?://\S+", link, re.IGNORECASE):
         raise PydanticCustomError("link", "Input should be an http or https URL")
+    URL_ADAPTER.validate_python(link)
     return link
 
 
-Title = Annotated[Text, Field(min_length=1, max_length=80), WithoutNul]
-Link = Annotated[Text, Field(max_length=2048), WithoutNul, AfterValidator(_validate_link)]
-Reason = Annotated[Text, Field(max_length=500), WithoutNul, EmptyAsNone]
-Note = Annotated[Text, Field(max_length=300)]
+EmptyAsNone = AfterValidator(lambda text: text or None)
+
+Title = Annotated[str, Field(min_length=1, max_length=80)]
+Link = Annotated[str, Field(max_length=2048), AfterValidator(_validate_link)]
+Reason = Annotated[str, Field(max_length=500), EmptyAsNone]
+Note = Annotated[str, Field(max_length=300)]
 # On its own, the literal 1 would also accept `true`.
 PauseHours = Annotated[Literal[1, 24, 72], BeforeValidator(TypeAdapter(StrictInt).validate_python)]
 
@@ -62,7 +66,7 @@ class RequestListQuery(InputSchema):
     category_id: UUID | None = None
     closed_from: AwareDatetime | None = None
     closed_before: AwareDatetime | None = None
-    search: Annotated[Text, Field(max_length=80), WithoutNul] = ""
+    search: Annotated[str, Field(max_length=80)] = ""
     """Part of the title. Case and accents are ignored."""
     couple_id: UUID | None = None
     """A past couple of the user. The default is the current couple."""
@@ -87,9 +91,7 @@ class TransitionBody(InputSchema):
     """The idempotency key, which becomes the event's id."""
     version: StrictInt
     action: RequestAction
-    note: Annotated[Note, WithoutNul, EmptyAsNone] | None = Field(
-        default=None, validate_default=True
-    )
+    note: Annotated[Note, EmptyAsNone] | None = Field(default=None, validate_default=True)
     """Required for `approve_with_conditions` and `propose_compromise`."""
     compromise_amount_minor: AmountMinor | None = None
     """Optional for `propose_compromise`, and less than the request's amount."""
@@ -108,7 +110,7 @@ class TransitionBody(InputSchema):
 class CommentBody(InputSchema):
     event_id: UUID = Field(default_factory=uuid4)
     """The idempotency key, which becomes the event's id."""
-    note: Annotated[Note, Field(min_length=1), WithoutNul]
+    note: Annotated[Note, Field(min_length=1)]
 
 
 class RequestEvent(OutputSchema):

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import ConfigDict, Field, RootModel, StrictBool, StrictInt
 
-from twoyes.api.fields import MAX_AMOUNT_MINOR, Text, WithoutNul
+from twoyes.api.fields import MAX_AMOUNT_MINOR
 from twoyes.api.schemas import InputSchema, OutputSchema
 from twoyes.couples.models import BuiltinCategoryKey
 from twoyes.rules.models import RuleChangeKind, RuleChangeStatus
@@ -25,7 +25,7 @@ class AlwaysAskPayload(InputSchema):
 
 
 class AgreementAddPayload(InputSchema):
-    text: Annotated[Text, Field(min_length=1, max_length=300), WithoutNul]
+    text: Annotated[str, Field(min_length=1, max_length=300)]
     source_request_id: UUID | None = None
 
 
@@ -34,7 +34,7 @@ class AgreementRemovePayload(InputSchema):
 
 
 class CategoryAddPayload(InputSchema):
-    name: Annotated[Text, Field(min_length=1, max_length=30), WithoutNul]
+    name: Annotated[str, Field(min_length=1, max_length=30)]
 
 
 class CategoryArchivePayload(InputSchema):

@@ -4,10 +4,9 @@ from uuid import UUID
 
 from pydantic import Field
 
-from twoyes.api.fields import Text, WithoutNul
 from twoyes.api.schemas import OutputSchema
 
-DisplayName = Annotated[Text, Field(min_length=1, max_length=40), WithoutNul]
+DisplayName = Annotated[str, Field(min_length=1, max_length=40)]
 
 
 class User(OutputSchema):
