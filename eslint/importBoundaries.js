@@ -35,7 +35,14 @@ const layerZones = [
   },
   {
     target: 'src/components',
-    from: ['src/libs/queries', 'node_modules/@tanstack', 'node_modules/@react-navigation'],
+    from: [
+      'src/libs/cache',
+      'src/libs/queries',
+      'src/libs/queue',
+      'src/libs/session',
+      'node_modules/@tanstack',
+      'node_modules/@react-navigation',
+    ],
     message: 'A shared component receives data and navigation callbacks as props.',
   },
   {
