@@ -5,7 +5,7 @@ import type { Transport } from './transport';
 
 const TIMEOUT_MS = 15_000;
 
-/** On a weak signal, a photo would exceed `TIMEOUT_MS` on every attempt. */
+/** On a weak signal, an upload or a long export would exceed `TIMEOUT_MS` on every attempt. */
 export const FILE_TRANSFER_TIMEOUT_MS = 120_000;
 
 /** Every failed call rejects with an `ApiError`. */

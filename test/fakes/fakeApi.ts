@@ -3,7 +3,7 @@ import { type AxiosAdapter, AxiosError, type InternalAxiosRequestConfig } from '
 import type { ErrorCode } from '../../src/types/api.generated';
 
 /** A method and a path in which the resource's id is `:id`, such as `GET /requests/:id`. */
-export type Route = `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`;
+type Route = `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`;
 
 export interface ApiCall {
   route: Route;
@@ -15,7 +15,7 @@ export interface ApiCall {
 }
 
 /** Returns the response body, or throws an `ErrorReply`. Any other error is a network failure. */
-export type RouteHandler = (call: ApiCall) => unknown;
+type RouteHandler = (call: ApiCall) => unknown;
 
 const STATUS_BY_CODE: Partial<Record<ErrorCode, number>> = {
   invalid_code: 400,
@@ -41,8 +41,6 @@ export class ErrorReply extends Error {
     super(code);
   }
 }
-
-export type FakeApi = ReturnType<typeof createFakeApi>;
 
 /** An axios adapter that answers from `defaultHandlers` and records every call. */
 export function createFakeApi(defaultHandlers: Record<Route, RouteHandler>) {

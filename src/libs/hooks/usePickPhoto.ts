@@ -1,7 +1,5 @@
-import { v4 as generateUuid } from 'uuid';
-
 import type { ImagePickerResult, ImageSource } from '../../services/imagePicker.service';
-import { getUserDirectory } from '../storage/userData';
+import { generateUploadPath } from '../storage/userData';
 import { useServices } from './useServices';
 import { useSession } from './useSession';
 
@@ -18,7 +16,7 @@ export function usePickPhoto(): (source: ImageSource) => Promise<PickPhotoResult
     if (result.status !== 'picked') {
       return result;
     }
-    const photoPath = `${getUserDirectory(userId, 'uploads')}/${generateUuid()}.jpg`;
+    const photoPath = generateUploadPath(userId);
     try {
       await fileStorage.importFile(result.uri, photoPath);
       return { status: 'picked', photoPath };

@@ -1,17 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 
 import type { QueryState } from '../queries/queryState';
 
-interface Refresh {
-  /** True only during `refresh`, so that a background refetch shows no spinner. */
-  isRefreshing: boolean;
-  refresh(): Promise<void>;
-}
-
-/** Refetches `queries` whenever the screen gains focus, and returns the state of pull to refresh. */
-export function useRefresh(...queries: QueryState<unknown>[]): Refresh {
-  const [isRefreshing, setIsRefreshing] = useState(false);
+/** Refetches `queries` whenever the screen gains focus, and returns the pull-to-refresh handler. */
+export function useRefresh(...queries: QueryState<unknown>[]): () => Promise<unknown> {
   const latestQueries = useRef(queries);
 
   useEffect(() => {
@@ -24,11 +17,5 @@ export function useRefresh(...queries: QueryState<unknown>[]): Refresh {
     }, []),
   );
 
-  const refresh = useCallback(async () => {
-    setIsRefreshing(true);
-    await Promise.all(latestQueries.current.map(query => query.refetch()));
-    setIsRefreshing(false);
-  }, []);
-
-  return { isRefreshing, refresh };
+  return useCallback(() => Promise.all(latestQueries.current.map(query => query.refetch())), []);
 }

@@ -1,6 +1,7 @@
 import { type QueryClient, useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { formatISO } from 'date-fns/formatISO';
 
+import { FILE_TRANSFER_TIMEOUT_MS } from '../../services/http.service';
 import type {
   Couple,
   CreateCoupleBody,
@@ -64,6 +65,7 @@ export function useExportHistory(): UseMutationResult<void, Error, { coupleId: s
       const uri = await downloadFile(http, fileStorage, {
         url: `/couples/${coupleId}/export`,
         params: { timeZone },
+        timeout: FILE_TRANSFER_TIMEOUT_MS,
         path: `${EXPORT_DIRECTORY}/${fileName}`,
       });
       await share.shareFile({ uri, fileName, mimeType: 'text/csv' });

@@ -2,8 +2,9 @@ import { act } from '@testing-library/react-native';
 
 import { advanceTime } from '../../../test/environment';
 import { buildNotification, buildRequest } from '../../../test/factories';
+import { renderScreen } from '../../../test/renderScreen';
 import { renderAppHook } from '../../../test/renderAppHook';
-import { useNotices } from './notifications';
+import { useMarkResourceRead, useNotices } from './notifications';
 import { useTransitionRequest } from './requestActions';
 
 jest.useFakeTimers();
@@ -67,5 +68,33 @@ describe('a notice that is dismissed offline', () => {
     await device.setOnline(true);
 
     expect(serverData.notifications).toEqual([]);
+  });
+});
+
+describe('useMarkResourceRead', () => {
+  function DetailScreen() {
+    useMarkResourceRead('request-1');
+    return null;
+  }
+
+  it('marks only the notifications of the visible request as read', async () => {
+    const { serverData } = await renderScreen(DetailScreen, {
+      notifications: [
+        buildNotification(),
+        buildNotification({ id: 'other', requestId: 'request-2' }),
+      ],
+    });
+
+    expect(serverData.notifications).toMatchObject([{ id: 'other' }]);
+  });
+
+  it('marks nothing as read behind the app lock', async () => {
+    const { api } = await renderScreen(DetailScreen, {
+      notifications,
+      isAppLockEnabled: true,
+      device: { authenticationResult: 'cancelled' },
+    });
+
+    expect(api.getCalls('POST /notifications/read')).toEqual([]);
   });
 });

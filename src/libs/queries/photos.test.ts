@@ -3,7 +3,7 @@ import { act } from '@testing-library/react-native';
 import { advanceTime } from '../../../test/environment';
 import { buildNewRequest, buildRequests } from '../../../test/factories';
 import { renderAppHook } from '../../../test/renderAppHook';
-import { usePhotoUri } from './photos';
+import { useCopyPhoto, usePhotoUri } from './photos';
 import { useCreateRequest } from './requestActions';
 
 jest.useFakeTimers();
@@ -72,4 +72,27 @@ it('removes the oldest photo when the cache holds 200', async () => {
 
   expect(device.files.size).toBe(200);
   expect(device.files.has('users/alex/photos/request-1.jpg')).toBe(false);
+});
+
+describe('useCopyPhoto', () => {
+  it('copies the photo to the user’s uploads', async () => {
+    const { services, result } = await renderAppHook(useCopyPhoto);
+
+    const photoPath = await result.current(request);
+
+    expect(await services.fileStorage.listFiles('users/alex/uploads')).toEqual([photoPath]);
+  });
+
+  it('returns null for a request without a photo', async () => {
+    const { result } = await renderAppHook(useCopyPhoto);
+
+    expect(await result.current({ ...request, hasPhoto: false })).toBeNull();
+  });
+
+  it('returns null for a photo that cannot be downloaded', async () => {
+    const { device, result } = await renderAppHook(useCopyPhoto);
+    await device.setOnline(false);
+
+    expect(await result.current(request)).toBeNull();
+  });
 });

@@ -9,7 +9,7 @@ import { useSession } from '../hooks/useSession';
 import { getPhotoPath } from '../queue/queueStore';
 import type { Session } from '../session/session';
 import { downloadFile } from '../storage/downloadFile';
-import { getUserDirectory } from '../storage/userData';
+import { generateUploadPath, getUserDirectory } from '../storage/userData';
 
 const MAX_CACHED_PHOTOS = 200;
 
@@ -21,7 +21,10 @@ type PhotoOwner = Pick<PurchaseRequest, 'id' | 'hasPhoto'>;
  * thumbnail stands in for a `full` photo that is not downloaded yet.
  */
 export function usePhotoUri(request: PhotoOwner, size: PhotoSize): string | null {
-  const unsentUri = useFileUri(useUnsentPhotoPath(request.id));
+  const session = useSession();
+  // The path is kept after the upload, so that the picture does not vanish during the download.
+  const unsentPath = useMemo(() => findUnsentPhotoPath(session, request.id), [session, request.id]);
+  const unsentUri = useFileUri(unsentPath);
   const thumbnailUri = useDownloadedPhotoUri(request.id, 'thumbnail', request.hasPhoto);
   const fullUri = useDownloadedPhotoUri(request.id, 'full', request.hasPhoto && size === 'full');
   return unsentUri ?? fullUri ?? thumbnailUri;
@@ -38,13 +41,32 @@ export function useFileUri(path: string | null): string | null {
   return uri ?? null;
 }
 
-/** The path is kept after the upload, so that the picture does not vanish during the download. */
-function useUnsentPhotoPath(requestId: string): string | null {
-  const { queue } = useSession().stores;
-  return useMemo(() => {
-    const actions = queue.getState().actions.filter(action => action.requestId === requestId);
-    return actions.map(getPhotoPath).find(path => path !== null) ?? null;
-  }, [queue, requestId]);
+/**
+ * The returned function prepares a request's photo for use in a new request. It resolves to a
+ * `photoPath`, or to null if there is no photo or it cannot be downloaded.
+ */
+export function useCopyPhoto(): (request: PhotoOwner) => Promise<string | null> {
+  const { fileStorage } = useServices();
+  const session = useSession();
+
+  return async request => {
+    if (!request.hasPhoto) {
+      return findUnsentPhotoPath(session, request.id);
+    }
+    try {
+      const uri = await loadPhoto(session, fileStorage, request.id, 'full');
+      const photoPath = generateUploadPath(session.userId);
+      await fileStorage.importFile(uri, photoPath);
+      return photoPath;
+    } catch {
+      return null;
+    }
+  };
+}
+
+function findUnsentPhotoPath({ stores }: Session, requestId: string): string | null {
+  const actions = stores.queue.getState().actions.filter(action => action.requestId === requestId);
+  return actions.map(getPhotoPath).find(path => path !== null) ?? null;
 }
 
 function useDownloadedPhotoUri(

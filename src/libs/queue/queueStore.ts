@@ -70,7 +70,6 @@ export type Transition = z.infer<typeof transitionSchema>;
 export type BaseAction = z.infer<typeof baseActionSchema>;
 export type QueuedAction = z.infer<typeof queuedActionSchema>;
 export type CreateAction = Extract<QueuedAction, { type: 'create' }>;
-export type DroppedAction = z.infer<typeof droppedActionSchema>;
 export type QueueStore = PersistedStore<z.infer<typeof queueSchema>>;
 
 export function openQueueStore(getUserItem: GetUserItem): Promise<QueueStore> {

@@ -1,22 +1,17 @@
+import type { AxiosRequestConfig } from 'axios';
+
 import type { FileStorageService } from '../../services/fileStorage.service';
-import { FILE_TRANSFER_TIMEOUT_MS, type HttpClient } from '../../services/http.service';
+import type { HttpClient } from '../../services/http.service';
 
-interface Download {
-  url: string;
-  params: Record<string, string>;
-  path: string;
-}
-
-/** Saves the response for `url` at `path`, and returns the file's URI. */
+/** Saves the response to a GET request at `path`, and returns the file's URI. */
 export async function downloadFile(
   http: HttpClient,
   fileStorage: FileStorageService,
-  { url, params, path }: Download,
+  { path, ...requestConfig }: AxiosRequestConfig & { path: string },
 ): Promise<string> {
-  const response = await http.get<ArrayBuffer>(url, {
-    params,
+  const response = await http.request<ArrayBuffer>({
+    ...requestConfig,
     responseType: 'arraybuffer',
-    timeout: FILE_TRANSFER_TIMEOUT_MS,
   });
   await fileStorage.writeFile(path, response.data);
   const uri = await fileStorage.getFileUri(path);

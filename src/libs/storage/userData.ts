@@ -1,3 +1,5 @@
+import { v4 as generateUuid } from 'uuid';
+
 import type { KeyValueStorageService } from '../../services/keyValueStorage.service';
 import type { Services } from '../../services/services';
 import type { StorageItem } from './storageItem';
@@ -19,6 +21,10 @@ function getUserItemKey(userId: string, name: UserItemName): string {
 
 export function getUserDirectory(userId: string, name: UserDirectoryName): string {
   return `users/${userId}/${name}`;
+}
+
+export function generateUploadPath(userId: string): string {
+  return `${getUserDirectory(userId, 'uploads')}/${generateUuid()}.jpg`;
 }
 
 /** Writes are ignored once `signal` is aborted, so that a late one cannot undo a sign-out. */

@@ -1,22 +1,17 @@
-import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import {
+  createNavigationContainerRef,
+  NavigationContainer,
+  type ParamListBase,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { render, userEvent } from '@testing-library/react-native';
 import type { ComponentType, FunctionComponent } from 'react';
 
-import { App } from '../src/App';
 import { AppProviders } from '../src/AppProviders';
 import { createEnvironment, type EnvironmentOptions, flushPromises } from './environment';
 import { WhenUserLoaded } from './WhenUserLoaded';
 
 const Stack = createNativeStackNavigator();
-
-/** Renders the whole app on a fake device and server. */
-export async function renderApp(options?: EnvironmentOptions) {
-  const environment = await createEnvironment(options);
-  render(<App services={environment.services} />);
-  await flushPromises();
-  return { ...environment, user: userEvent.setup() };
-}
 
 /** Renders one screen as the route `Subject`, above a blank route named `Previous`. */
 export async function renderScreen<Props>(
@@ -24,7 +19,7 @@ export async function renderScreen<Props>(
   { params, ...options }: EnvironmentOptions & { params?: object } = {},
 ) {
   const environment = await createEnvironment(options);
-  const navigation = createNavigationContainerRef();
+  const navigation = createNavigationContainerRef<ParamListBase>();
   let destination: { name?: string; params?: object } | undefined;
 
   render(
@@ -51,7 +46,7 @@ export async function renderScreen<Props>(
     return { name: route?.name, params: route?.params };
   }
 
-  return { ...environment, user: userEvent.setup(), getCurrentRoute };
+  return { ...environment, user: userEvent.setup(), navigation, getCurrentRoute };
 }
 
 function BlankScreen() {

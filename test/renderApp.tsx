@@ -1,0 +1,12 @@
+import { render, userEvent } from '@testing-library/react-native';
+
+import { App } from '../src/App';
+import { createEnvironment, type EnvironmentOptions, flushPromises } from './environment';
+
+/** Renders the whole app on a fake device and server. */
+export async function renderApp(options?: EnvironmentOptions) {
+  const environment = await createEnvironment(options);
+  render(<App services={environment.services} />);
+  await flushPromises();
+  return { ...environment, user: userEvent.setup() };
+}
