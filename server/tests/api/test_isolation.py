@@ -1,27 +1,18 @@
 """No route serves a stranger. The cases come from openapi.json, so a new route cannot be missed."""
 
-from io import BytesIO
-
 import pytest
-from PIL import Image
 from sqlalchemy import select
 
 from tests.support.api_client import get_error, pluck
 from tests.support.openapi import OPERATIONS
+from tests.support.photos import create_image, upload_photo
 from twoyes.notifications.models import Notification
-
-
-def encode_jpeg():
-    buffer = BytesIO()
-    Image.new("RGB", (8, 8)).save(buffer, "JPEG")
-    return buffer.getvalue()
-
 
 # Without a valid body, a route would answer 422 before it looks at the id in its path.
 VALID_BODIES = {
     "POST /requests/{request_id}/transition": {"json": {"version": 1, "action": "approve"}},
     "POST /requests/{request_id}/comments": {"json": {"note": "Why?"}},
-    "PUT /requests/{request_id}/photo": {"data": encode_jpeg(), "content_type": "image/jpeg"},
+    "PUT /requests/{request_id}/photo": {"data": create_image(), "content_type": "image/jpeg"},
 }
 
 
@@ -30,7 +21,7 @@ def foreign_ids(other_couple):
     """The ids of one resource of each kind that belongs to another couple."""
     owner = other_couple.requester
     request = other_couple.create_request()
-    owner.open("PUT", f"/requests/{request['id']}/photo", data=encode_jpeg())
+    upload_photo(owner, request)
     other_couple.change_rule("agreement_add", text="Gifts are a surprise")
     return {
         "couple_id": other_couple.id,
