@@ -23,8 +23,11 @@ graceful_timeout = 10
 control_socket_disable = True
 logconfig_dict = LOGGING_CONFIG
 
-# A socket uses two file descriptors: its connection and its selector.
-REQUIRED_FILE_DESCRIPTOR_COUNT = 2 * worker_connections + 200
+# By default, gevent records where each greenlet was spawned, and a socket has several greenlets.
+os.environ.setdefault("GEVENT_TRACK_GREENLET_TREE", "false")
+
+# One for each connection, and a margin for those to PostgreSQL, Redis, SMTP and the file store.
+REQUIRED_FILE_DESCRIPTOR_COUNT = worker_connections + 1000
 
 
 def on_starting(_arbiter: object) -> None:

@@ -1,7 +1,7 @@
 """The production application, with sockets that are reauthenticated ten times a second."""
 
 from twoyes import wsgi
-from twoyes.live_updates import server
+from twoyes.live_updates import guard
 
-server.REAUTHENTICATION_INTERVAL_SECONDS = 0.1
+guard.REAUTHENTICATION_INTERVAL_SECONDS = 0.1
 app = wsgi.app
