@@ -9,18 +9,14 @@ from contextlib import ExitStack, suppress
 from typing import NoReturn
 
 import flask_migrate
-from flask import Flask
 
+from dev.app import create_workspace_app
 from dev.environment import LOOPBACK_HOST, LocalServices
 from dev.mail_catcher import MailCatcher
 from dev.prerequisites import require_free_port, require_postgresql, require_redis
 from dev.processes import build_api_command, build_beat_command, build_worker_command, run_process
 from dev.tools import serve_tools
 from dev.workspace import open_persistent_workspace, open_temporary_workspace
-from twoyes.app import create_app
-from twoyes.config import Settings
-from twoyes.notifications.push import SocketPushSender
-from twoyes.photos.storage import create_file_storage
 
 STOP_SIGNALS = (signal.SIGINT, signal.SIGTERM, signal.SIGHUP)
 POLL_INTERVAL_SECONDS = 0.5
@@ -48,14 +44,6 @@ def interrupt_once(*_signal_info: object) -> NoReturn:
     raise KeyboardInterrupt
 
 
-def create_migrated_app() -> Flask:
-    settings = Settings()
-    app = create_app(settings, SocketPushSender(), create_file_storage(settings))
-    with app.app_context():
-        flask_migrate.upgrade()
-    return app
-
-
 def supervise_processes(commands: dict[str, list[str]]) -> NoReturn:
     """Run all `commands`, and stop the others when one of them exits."""
     with ExitStack() as stack:
@@ -79,8 +67,10 @@ def run_development_server(arguments: argparse.Namespace) -> None:
 
     open_workspace = open_temporary_workspace if arguments.temporary else open_persistent_workspace
     with open_workspace(services) as workspace, MailCatcher() as mail_catcher:
-        os.environ.update(workspace.build_environment(mail_catcher.port))
-        with serve_tools(create_migrated_app(), mail_catcher, arguments.tools_port):
+        app = create_workspace_app(workspace, mail_catcher.port)
+        with app.app_context():
+            flask_migrate.upgrade()
+        with serve_tools(app, mail_catcher, arguments.tools_port):
             supervise_processes(
                 {
                     "gunicorn": build_api_command(arguments.api_host, arguments.api_port),

@@ -3,8 +3,9 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, DateTime, select, update
+from sqlalchemy import ColumnElement, DateTime, func, select, update
 
+from twoyes.couples.models import Couple
 from twoyes.extensions import Base, db
 from twoyes.notifications.email_delivery import email_due_notifications
 from twoyes.notifications.models import Notification
@@ -24,6 +25,13 @@ def backdate_rows(model: type[Base], condition: ColumnElement[bool], offset: tim
 def backdate_request(request_id: UUID, offset: timedelta) -> None:
     backdate_rows(RequestEvent, RequestEvent.request_id == request_id, offset)
     backdate_rows(PurchaseRequest, PurchaseRequest.id == request_id, offset)
+    # History offers the months since the couple's creation, so no request may be older than that.
+    db.session.execute(
+        update(Couple)
+        .where(Couple.id == PurchaseRequest.couple_id, PurchaseRequest.id == request_id)
+        .values(created_at=func.least(Couple.created_at, PurchaseRequest.created_at))
+    )
+    db.session.commit()
 
 
 def backdate_notifications(email: str, offset: timedelta) -> None:

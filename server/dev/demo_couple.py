@@ -12,7 +12,6 @@ from sqlalchemy import delete, select
 
 from dev.backdating import backdate_request, backdate_rows
 from dev.mail_catcher import MailCatcher
-from twoyes.couples.models import Couple
 from twoyes.extensions import db
 from twoyes.rate_limits.models import Attempt
 from twoyes.rules.models import Agreement
@@ -20,7 +19,6 @@ from twoyes.users.models import User
 
 EMAILS_BY_NAME = {"Alex": "alex@example.com", "Sam": "sam@example.com"}
 DEMO_REQUESTS_PATH = Path(__file__).with_name("demo_requests.toml")
-COUPLE_AGE = timedelta(days=100)
 
 JsonObject = dict[str, Any]
 
@@ -75,7 +73,6 @@ def _pair_users(alex: DemoUser, sam: DemoUser) -> dict[str, str]:
     """Pair both users, and return the ids of their categories by built-in key."""
     couple = alex.call_api("POST", "/couples", {"displayName": "Alex", "currency": "USD"})
     sam.call_api("POST", "/couples/join", {"displayName": "Sam", "code": couple["invite"]["code"]})
-    backdate_rows(Couple, Couple.id == UUID(couple["id"]), COUPLE_AGE)
     categories = alex.call_api("GET", "/rules")["categories"]
     return {category["builtinKey"]: category["id"] for category in categories}
 

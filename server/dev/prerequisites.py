@@ -11,10 +11,15 @@ from dev.resources import CONNECT_TIMEOUT_SECONDS, connect_to_maintenance_databa
 
 def require_postgresql(database_url: str) -> None:
     try:
-        connect_to_maintenance_database(database_url).close()
+        with connect_to_maintenance_database(database_url) as connection:
+            permitted_role = connection.execute(
+                "SELECT 1 FROM pg_roles WHERE rolname = current_user AND (rolcreatedb OR rolsuper)"
+            ).fetchone()
     except psycopg.Error as error:
         cause = str(error).splitlines()[0]
         sys.exit(f"Cannot connect to PostgreSQL. Start it or set DATABASE_URL. ({cause})")
+    if permitted_role is None:
+        sys.exit("The PostgreSQL role cannot create databases. Grant CREATEDB or set DATABASE_URL.")
 
 
 def require_redis(redis_url: str) -> None:
