@@ -1,5 +1,6 @@
 """JSON log lines for every process, without codes, tokens, addresses or request text."""
 
+import os
 import traceback
 from collections.abc import Iterator
 from logging import LogRecord
@@ -9,6 +10,8 @@ import structlog
 from flask import g, has_request_context
 from structlog.typing import EventDict
 
+# Not a field of Settings, because gunicorn configures logging before it loads the application.
+LOG_LEVEL = (os.environ.get("LOG_LEVEL") or "INFO").upper()
 GUNICORN_INVALID_REQUEST_MESSAGE = "Invalid request"
 
 
@@ -79,8 +82,8 @@ LOGGING_CONFIG: dict[str, Any] = {
     },
     "root": {"handlers": ["stderr"], "level": "WARNING"},
     "loggers": {
-        "twoyes": {"level": "INFO"},
-        "gunicorn.error": {"level": "INFO", "handlers": [], "propagate": True},
+        "twoyes": {"level": LOG_LEVEL},
+        "gunicorn.error": {"level": LOG_LEVEL, "handlers": [], "propagate": True},
         # Its lines hold IP addresses and query strings; request_logging replaces it.
         "gunicorn.access": {"level": "WARNING", "handlers": []},
     },

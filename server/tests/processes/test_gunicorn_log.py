@@ -3,7 +3,11 @@ import json
 import pytest
 import requests
 
-from tests.support.server_processes import run_api
+from dev.environment import LOOPBACK_HOST
+from dev.processes import build_api_command, run_process
+from dev.resources import find_free_port
+from tests.support.polling import TIMEOUT_SECONDS
+from tests.support.server_processes import build_environment, run_api
 
 
 @pytest.fixture(scope="module")
@@ -24,3 +28,12 @@ def test_application_and_server_lines_are_json(log_text):
 
 def test_no_line_quotes_the_client(log_text):
     assert "armchair" not in log_text.lower()
+
+
+def test_failed_start_names_the_missing_variable(settings, capfd):
+    environment = build_environment(settings) | {"SECRET_KEY": ""}
+
+    with run_process(build_api_command(LOOPBACK_HOST, find_free_port()), environment) as process:
+        process.wait(TIMEOUT_SECONDS)
+
+    assert "secret_key" in capfd.readouterr().err
