@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screen,
     paddingVertical: spacing.sm,
   },
-  compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
+  compact: { gap: 6, minHeight: sizes.touchTarget, paddingHorizontal: spacing.xs },
   disabled: { opacity: 0.35 },
   label: { flexShrink: 1 },
 });

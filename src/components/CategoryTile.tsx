@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useCategoryAppearance } from '../libs/theme/categoryAppearance';
-import { radii, sizes } from '../libs/theme/metrics';
+import { getTileRadius, sizes } from '../libs/theme/metrics';
 import type { BuiltinCategoryKey } from '../types/api.generated';
 import { CoverPhoto } from './CoverPhoto';
 import { CategoryIcon } from './Icon';
@@ -22,7 +22,7 @@ export function CategoryTile({
   const { fillColor } = useCategoryAppearance(categoryKey);
   const tileStyle = {
     backgroundColor: fillColor,
-    borderRadius: (radii.tile * size) / sizes.thumbnail,
+    borderRadius: getTileRadius(size),
     height: size,
     width: size,
   };

@@ -1,11 +1,29 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { createThemedStyles } from '../libs/theme/createThemedStyles';
 import type { IconName } from '../libs/theme/icons';
 import { radii, spacing } from '../libs/theme/metrics';
 import { AppText } from './AppText';
+import { EqualColumns } from './EqualColumns';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+
+interface ChoiceGroupProps extends PropsWithChildren {
+  'aria-label': string;
+  minColumnWidth: number;
+}
+
+export function ChoiceGroup({
+  'aria-label': label,
+  ...columnProps
+}: ChoiceGroupProps): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label}>
+      <EqualColumns {...columnProps} />
+    </View>
+  );
+}
 
 interface ChoiceTileProps {
   icon: IconName;
@@ -15,7 +33,7 @@ interface ChoiceTileProps {
   onPress: () => void;
 }
 
-/** One option of a radio group, for use inside `EqualColumns`. */
+/** One option of a `ChoiceGroup`. */
 export function ChoiceTile({
   icon,
   label,

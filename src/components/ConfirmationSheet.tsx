@@ -2,14 +2,14 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from './Button';
-import { InlineError } from './InlineError';
+import { MutationError } from './MutationError';
 import { Sheet } from './Sheet/Sheet';
 
 interface ConfirmationSheetProps extends PropsWithChildren {
   title: string;
   message?: string;
   confirmLabel: string;
-  errorMessage?: string | null;
+  error: Error | null;
   isDestructive?: boolean;
   isLoading?: boolean;
   onConfirm: () => void;
@@ -20,7 +20,7 @@ export function ConfirmationSheet({
   title,
   message,
   confirmLabel,
-  errorMessage,
+  error,
   isDestructive = false,
   isLoading,
   onConfirm,
@@ -35,7 +35,7 @@ export function ConfirmationSheet({
       onClose={onClose}
       footer={
         <>
-          <InlineError message={errorMessage} />
+          <MutationError error={error} />
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'destructive' : 'primary'}

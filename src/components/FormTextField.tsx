@@ -10,7 +10,7 @@ import { TextField, type TextFieldProps } from './TextField';
 
 type ControlledProps = 'errorMessage' | 'onBlur' | 'onChangeText' | 'ref' | 'value';
 
-interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
+export interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
   TextFieldProps,
   ControlledProps
 > {

@@ -22,9 +22,12 @@ export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactEleme
 interface CategoryIconProps {
   categoryKey: BuiltinCategoryKey | null;
   size: number;
+  /** Replaces the category's own colour. */
+  color?: ColorName;
 }
 
-export function CategoryIcon({ categoryKey, size }: CategoryIconProps): ReactElement {
+export function CategoryIcon({ categoryKey, size, color }: CategoryIconProps): ReactElement {
+  const { colors } = useTheme();
   const { icon, iconColor } = useCategoryAppearance(categoryKey);
-  return <Ionicons aria-hidden name={icon} size={size} color={iconColor} />;
+  return <Ionicons aria-hidden name={icon} size={size} color={color ? colors[color] : iconColor} />;
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '../libs/theme/colors';
 import type { IconName } from '../libs/theme/icons';
-import { radii } from '../libs/theme/metrics';
+import { getTileRadius, radii } from '../libs/theme/metrics';
 import { useTheme } from '../libs/theme/useTheme';
 import { Icon } from './Icon';
 
@@ -19,7 +19,7 @@ export function IconBadge({ icon, tone, size, shape = 'circle' }: IconBadgeProps
   const { colors } = useTheme();
   const badgeStyle = {
     backgroundColor: colors[`${tone}Tint`],
-    borderRadius: shape === 'circle' ? radii.pill : radii.tile,
+    borderRadius: shape === 'circle' ? radii.pill : getTileRadius(size),
     height: size,
     width: size,
   };

@@ -15,20 +15,22 @@ interface RowContentProps {
   description?: string;
   leading?: ReactNode;
   value?: string;
+  hasDivider?: boolean;
 }
 
-/** A row with a divider below it. It is static; the variants below make it a control. */
+/** A static row. The variants below make it a control. */
 export function ListRow({
   label,
   labelColor,
   description,
   leading,
   value,
+  hasDivider = true,
   trailing,
 }: RowContentProps & { trailing?: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, hasDivider && styles.divider]}>
       {leading}
       <View style={styles.labels}>
         <AppText color={labelColor}>{label}</AppText>
@@ -49,14 +51,20 @@ export function ListRow({
 }
 
 interface NavigationRowProps extends RowContentProps {
+  isDisabled?: boolean;
   onPress: () => void;
 }
 
-export function NavigationRow({ onPress, ...content }: NavigationRowProps): ReactElement {
+export function NavigationRow({
+  isDisabled,
+  onPress,
+  ...content
+}: NavigationRowProps): ReactElement {
   return (
     <Touchable
       aria-label={[content.label, content.value].filter(Boolean).join(', ')}
       accessibilityHint={content.description}
+      disabled={isDisabled}
       onPress={() => onPress()}
     >
       <ListRow
@@ -120,13 +128,12 @@ export function RadioRow({ isSelected, onPress, ...content }: RadioRowProps): Re
 const useStyles = createThemedStyles(colors => ({
   row: {
     alignItems: 'center',
-    borderBottomColor: colors.border,
-    borderBottomWidth: 1,
     flexDirection: 'row',
     gap: spacing.md,
     minHeight: sizes.button,
     paddingVertical: spacing.sm,
   },
+  divider: { borderBottomColor: colors.border, borderBottomWidth: 1 },
   labels: { flex: 1 },
   value: { maxWidth: '50%', textAlign: 'right' },
 }));

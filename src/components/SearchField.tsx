@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useDebouncedCallback } from 'use-debounce';
 
 import { createThemedStyles } from '../libs/theme/createThemedStyles';
 import { radii, sizes, spacing } from '../libs/theme/metrics';
@@ -8,15 +9,26 @@ import { AppTextInput } from './AppTextInput';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
+const SEARCH_DELAY_MS = 250;
+
 interface SearchFieldProps {
   label: string;
-  value: string;
-  onChangeText: (text: string) => void;
+  /** Receives the trimmed text once typing pauses. */
+  onSearch: (text: string) => void;
 }
 
-export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactElement {
+/** Owns its text, so that a keystroke does not re-render the list that it filters. */
+export function SearchField({ label, onSearch }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const [value, setValue] = useState('');
+  const scheduleSearch = useDebouncedCallback(onSearch, SEARCH_DELAY_MS);
+
+  function changeText(text: string): void {
+    setValue(text);
+    scheduleSearch(text.trim());
+  }
+
   return (
     <View style={styles.frame}>
       <Icon name="search" size={18} color="textSecondary" />
@@ -25,7 +37,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
         aria-label={label}
         placeholder={label}
         value={value}
-        onChangeText={onChangeText}
+        onChangeText={changeText}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
@@ -37,7 +49,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
           iconSize={18}
           color="textSecondary"
           aria-label={t('actions.clearSearch')}
-          onPress={() => onChangeText('')}
+          onPress={() => changeText('')}
         />
       )}
     </View>

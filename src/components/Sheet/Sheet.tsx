@@ -5,6 +5,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAndroidBackButton } from '../../libs/hooks/useAndroidBackButton';
 import { createThemedStyles } from '../../libs/theme/createThemedStyles';
 import { radii, spacing } from '../../libs/theme/metrics';
 import { AppText } from '../AppText';
@@ -12,10 +13,9 @@ import { Footer } from '../Footer';
 import { IconButton } from '../IconButton';
 import { KeyboardAvoider, useBottomPadding } from '../KeyboardAvoider';
 import { DiscardPrompt } from './DiscardPrompt';
-import { useAndroidBackButton } from './useAndroidBackButton';
 import { useSheetMotion } from './useSheetMotion';
 
-interface SheetProps extends PropsWithChildren {
+export interface SheetProps extends PropsWithChildren {
   title: string;
   subtitle?: string;
   /** Stays below the content and above the keyboard. */

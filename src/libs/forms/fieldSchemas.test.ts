@@ -1,5 +1,6 @@
 import {
   createAmountSchema,
+  createLimitSchema,
   createOptionalAmountSchema,
   createRequiredTextSchema,
   createTextSchema,
@@ -26,7 +27,8 @@ it('treats whitespace as missing text', () => {
 
 it.each([
   ['', 'Enter an amount.'],
-  ['-5', 'The amount must be more than zero.'],
+  ['0', 'The amount must be more than zero.'],
+  ['-5', 'The amount can’t be negative.'],
   ['1e3', 'Enter the amount in USD as a number, like 12.50.'],
   ['1.250', 'Use at most 2 decimals.'],
   ['1000000.00', 'The amount can be at most $999,999.99.'],
@@ -38,6 +40,10 @@ it.each([
 
 it('converts an empty optional amount to undefined', () => {
   expect(createOptionalAmountSchema(dollars).parse(' ')).toBeUndefined();
+});
+
+it('accepts zero as a limit', () => {
+  expect(createLimitSchema(dollars).parse('$0.00')).toBe(0);
 });
 
 it('converts an empty link to undefined', () => {

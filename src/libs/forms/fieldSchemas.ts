@@ -24,6 +24,11 @@ export function createRequiredTextSchema(maxLength: number, missingMessage: stri
   return createTextSchema(maxLength).min(1, missingMessage);
 }
 
+export const displayNameSchema = createRequiredTextSchema(
+  maxLengths.displayName,
+  i18n.t('validation.displayNameMissing'),
+);
+
 /** Converts the typed text to minor units. */
 export function createAmountSchema(format: AmountFormat): z.ZodType<number, string> {
   return z.string().transform((text, context) => convertAmount(text, format, context));
@@ -37,6 +42,15 @@ export function createOptionalAmountSchema(
     .string()
     .trim()
     .transform((text, context) => (text === '' ? undefined : convertAmount(text, format, context)));
+}
+
+/** Converts the typed text to minor units, and also accepts zero. */
+export function createLimitSchema(format: AmountFormat): z.ZodType<number, string> {
+  return z
+    .string()
+    .transform((text, context) =>
+      parseAmount(text, format).error === 'zero' ? 0 : convertAmount(text, format, context),
+    );
 }
 
 function convertAmount(text: string, format: AmountFormat, context: z.RefinementCtx): number {

@@ -1,6 +1,5 @@
 import {
   createContext,
-  useContext,
   useEffect,
   useState,
   type PropsWithChildren,
@@ -9,6 +8,7 @@ import {
 import { useColorScheme } from 'react-native';
 
 import { ColorSchemeContext } from '../theme/useTheme';
+import { useRequiredContext } from './useRequiredContext';
 import { useServices } from './useServices';
 
 const STORAGE_KEY = 'appearance';
@@ -54,9 +54,5 @@ export function AppearanceProvider({ children }: PropsWithChildren): ReactElemen
 }
 
 export function useAppearance(): AppearanceSetting {
-  const setting = useContext(AppearanceContext);
-  if (setting === null) {
-    throw new Error('useAppearance requires an AppearanceProvider ancestor');
-  }
-  return setting;
+  return useRequiredContext(AppearanceContext, 'AppearanceProvider');
 }

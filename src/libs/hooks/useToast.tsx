@@ -8,6 +8,8 @@ import {
   type ReactElement,
 } from 'react';
 
+import { useRequiredContext } from './useRequiredContext';
+
 const TOAST_DURATION_MS = 5000;
 
 export interface Toast {
@@ -45,11 +47,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
 }
 
 export function useToast(): ToastActions {
-  const actions = useContext(ToastActionsContext);
-  if (actions === null) {
-    throw new Error('useToast requires a ToastProvider ancestor');
-  }
-  return actions;
+  return useRequiredContext(ToastActionsContext, 'ToastProvider');
 }
 
 export function useVisibleToast(): Toast | null {

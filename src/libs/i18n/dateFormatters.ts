@@ -19,6 +19,8 @@ export interface DateFormatters {
   formatDate(date: DateInput): string;
   /** "Today", "Yesterday", then as `formatDate`. */
   formatDay(date: DateInput): string;
+  /** As `formatDay` but never with the year, for a list under month headers. */
+  formatDayInMonth(date: DateInput): string;
   /** "Today at 8:15 AM". */
   formatDayAndTime(date: DateInput): string;
   /** "10:41 AM" today, otherwise "Sat 9:41 AM". */
@@ -53,10 +55,7 @@ export function createDateFormatters(locale: string): DateFormatters {
   }
 
   function formatDay(date: DateInput): string {
-    if (isToday(date)) {
-      return i18n.t('time.today');
-    }
-    return isYesterday(date) ? i18n.t('time.yesterday') : formatDate(date);
+    return getRelativeDayName(date) ?? formatDate(date);
   }
 
   function formatAge(date: DateInput, nowMs: number): string {
@@ -82,8 +81,16 @@ export function createDateFormatters(locale: string): DateFormatters {
     formatDay,
     formatDayAndTime: date =>
       i18n.t('time.dayAtTime', { day: formatDay(date), time: formatTime(date) }),
+    formatDayInMonth: date => getRelativeDayName(date) ?? formatMonthDay(date),
     formatDeadline: date => (isToday(date) ? formatTime(date) : formatWeekdayTime(date)),
     formatEventTime,
     formatMonth: date => (isThisYear(date) ? formatMonthName(date) : formatMonthYear(date)),
   };
+}
+
+function getRelativeDayName(date: DateInput): string | null {
+  if (isToday(date)) {
+    return i18n.t('time.today');
+  }
+  return isYesterday(date) ? i18n.t('time.yesterday') : null;
 }

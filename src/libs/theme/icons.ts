@@ -1,1 +1,3 @@
-export type { IoniconsIconName as IconName } from '@react-native-vector-icons/ionicons/static';
+import type { IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
+
+export type IconName = IoniconsIconName;

@@ -1,8 +1,6 @@
 import type { Couple } from '../../types/api.generated';
 
-export type CurrencySettings = Pick<Couple, 'currency' | 'currencyExponent'>;
-
-export interface AmountFormat extends CurrencySettings {
+export interface AmountFormat extends Pick<Couple, 'currency' | 'currencyExponent'> {
   locale: string;
 }
 

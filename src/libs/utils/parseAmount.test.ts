@@ -33,8 +33,8 @@ it.each([
 
 it.each([
   [' ', 'missing'],
-  ['0', 'not_positive'],
-  ['-5', 'not_positive'],
+  ['0', 'zero'],
+  ['-5', 'negative'],
   ['1e3', 'not_a_number'],
   ['5k', 'not_a_number'],
   ['€50', 'not_a_number'],

@@ -10,7 +10,8 @@ import { normalizeDigits } from './text';
 type AmountError =
   | 'missing'
   | 'not_a_number'
-  | 'not_positive'
+  | 'negative'
+  | 'zero'
   | 'too_many_decimals'
   | 'not_an_integer'
   | 'too_large';
@@ -29,7 +30,7 @@ export function parseAmount(input: string, format: AmountFormat): ParsedAmount {
     return { error: 'missing' };
   }
   if (/^[-−–]/.test(text)) {
-    return { error: 'not_positive' };
+    return { error: 'negative' };
   }
 
   const decimalIndex = findDecimalIndex(text, format);
@@ -47,7 +48,7 @@ export function parseAmount(input: string, format: AmountFormat): ParsedAmount {
     integerPart.replace(/\D/g, '') + fractionPart.padEnd(format.currencyExponent, '0'),
   );
   if (amountMinor === 0) {
-    return { error: 'not_positive' };
+    return { error: 'zero' };
   }
   return amountMinor > MAX_AMOUNT_MINOR ? { error: 'too_large' } : { amountMinor };
 }

@@ -19,3 +19,11 @@ export function normalizeDigits(text: string): string {
     return zero === undefined ? character : String(codePoint - zero);
   }).join('');
 }
+
+/** Removes case and accents, so that "cordoba" matches "Córdoba". */
+export function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}

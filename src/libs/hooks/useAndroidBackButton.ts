@@ -1,12 +1,14 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** Replaces the default action of Android's back button while the caller is mounted. */
+/** Replaces the default action of Android's back button while the caller's screen is on top. */
 export function useAndroidBackButton(onPress: () => void): void {
+  const isFocused = useIsFocused();
   const handlePress = useEffectEvent(onPress);
 
   useEffect(() => {
-    if (Platform.OS !== 'android') {
+    if (Platform.OS !== 'android' || !isFocused) {
       return undefined;
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -14,5 +16,5 @@ export function useAndroidBackButton(onPress: () => void): void {
       return true;
     });
     return () => subscription.remove();
-  }, []);
+  }, [isFocused]);
 }

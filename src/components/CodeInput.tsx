@@ -1,0 +1,67 @@
+import type { ReactElement, Ref } from 'react';
+import { View, type TextInput, type TextInputProps } from 'react-native';
+import { CodeField } from 'react-native-confirmation-code-field';
+
+import { createThemedStyles } from '../libs/theme/createThemedStyles';
+import { radii, spacing } from '../libs/theme/metrics';
+import { useTheme } from '../libs/theme/useTheme';
+import { CODE_LENGTH } from '../libs/utils/codes';
+import { AppText } from './AppText';
+import { InlineError } from './InlineError';
+
+// The library's default, one character per cell, would cut a pasted "012 345" or invitation.
+const MAX_PASTE_LENGTH = 500;
+
+interface CodeInputProps extends Omit<TextInputProps, 'style'> {
+  'aria-label': string;
+  errorMessage?: string | null;
+  ref?: Ref<TextInput>;
+}
+
+export function CodeInput({ errorMessage, ...inputProps }: CodeInputProps): ReactElement {
+  const styles = useStyles();
+  const { colorScheme } = useTheme();
+  return (
+    <View style={styles.gap}>
+      <CodeField
+        {...inputProps}
+        cellCount={CODE_LENGTH}
+        keyboardAppearance={colorScheme}
+        maxLength={MAX_PASTE_LENGTH}
+        // The paste menu opens only from a visible caret.
+        caretHidden={Boolean(inputProps.value)}
+        rootStyle={styles.gap}
+        renderCell={({ index, symbol, isFocused }) => (
+          <View
+            key={index}
+            aria-hidden
+            style={[
+              styles.cell,
+              isFocused && styles.focused,
+              Boolean(errorMessage) && styles.invalid,
+            ]}
+          >
+            <AppText variant="title">{symbol}</AppText>
+          </View>
+        )}
+      />
+      <InlineError message={errorMessage} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  gap: { gap: spacing.sm },
+  cell: {
+    alignItems: 'center',
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderRadius: radii.field,
+    borderWidth: 1.5,
+    flex: 1,
+    justifyContent: 'center',
+    minHeight: 60,
+  },
+  focused: { borderColor: colors.accent },
+  invalid: { backgroundColor: colors.background, borderColor: colors.error },
+}));
