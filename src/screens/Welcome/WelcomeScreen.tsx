@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Logo } from '../../components/Logo';
+import { Screen } from '../../components/Screen';
+import { ScreenBody } from '../../components/ScreenBody';
+import { usePendingLink } from '../../libs/hooks/usePendingLink';
+import { spacing } from '../../libs/theme/metrics';
+import { fonts } from '../../libs/theme/typography';
+import { ColorSchemeContext } from '../../libs/theme/useTheme';
+import { getInviteLink } from '../../libs/utils/codes';
+import type { ScreenProps } from '../../navigation/types';
+import { WelcomeIllustration } from './WelcomeIllustration';
+
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
+  const { t } = useTranslation('onboarding');
+  const { pendingLink, openLink } = usePendingLink();
+
+  function startWithInviteCode(): void {
+    // An invite link without a code waits behind sign-in, then opens Join with an empty field.
+    openLink(pendingLink ?? getInviteLink(''));
+    navigation.navigate('SignInEmail');
+  }
+
+  return (
+    <ColorSchemeContext value="dark">
+      <Screen
+        isFullBleed
+        footer={
+          <>
+            <Button
+              label={t('welcome.continueWithEmail')}
+              onPress={() => navigation.navigate('SignInEmail')}
+            />
+            <Button
+              variant="outline"
+              label={t('welcome.haveInviteCode')}
+              onPress={startWithInviteCode}
+            />
+          </>
+        }
+      >
+        <ScreenBody>
+          <WelcomeIllustration />
+          <View style={styles.wordmark}>
+            <Logo width={46} />
+            <AppText role="heading" variant="largeTitle" style={styles.wordmarkStart}>
+              {t('welcome.wordmarkStart')}
+              <AppText variant="largeTitle" style={styles.wordmarkEnd}>
+                {t('welcome.wordmarkEnd')}
+              </AppText>
+            </AppText>
+          </View>
+          <AppText style={styles.explanation}>{t('welcome.explanation')}</AppText>
+        </ScreenBody>
+      </Screen>
+    </ColorSchemeContext>
+  );
+}
+
+const wordmarkSize = { fontSize: 40, lineHeight: 48 };
+
+const styles = StyleSheet.create({
+  wordmark: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
+  wordmarkStart: { ...wordmarkSize, fontFamily: fonts.regular },
+  wordmarkEnd: wordmarkSize,
+  explanation: { fontSize: 17, lineHeight: 25 },
+});
