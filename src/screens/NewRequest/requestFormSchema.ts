@@ -1,0 +1,43 @@
+import type { Control } from 'react-hook-form';
+import * as z from 'zod';
+
+import {
+  createAmountSchema,
+  createRequiredTextSchema,
+  createTextSchema,
+  optionalLinkSchema,
+} from '../../libs/forms/fieldSchemas';
+import { i18n } from '../../libs/i18n/i18n';
+import type { NewRequest } from '../../libs/queue/queueStore';
+import type { RequestDraft } from '../../libs/session/userStores';
+import { maxLengths } from '../../libs/utils/fieldLimits';
+import type { AmountFormat } from '../../libs/utils/formatAmount';
+import type { Category } from '../../types/api.generated';
+
+export type RequestFormOutput = NewRequest & { photoPath: string | null };
+export type RequestFormControl = Control<RequestDraft, unknown, RequestFormOutput>;
+
+/** `categories` are the selectable ones: a draft may name one that was archived since. */
+export function createRequestFormSchema(
+  format: AmountFormat,
+  categories: Category[],
+): z.ZodType<RequestFormOutput, RequestDraft> {
+  const isSelectable = (categoryId: string): boolean =>
+    categories.some(({ id }) => id === categoryId);
+  return z
+    .object({
+      amount: createAmountSchema(format),
+      title: createRequiredTextSchema(maxLengths.title, i18n.t('newRequest:titleMissing')),
+      categoryId: z.string().refine(isSelectable, i18n.t('newRequest:categoryMissing')),
+      reason: createTextSchema(maxLengths.reason),
+      link: optionalLinkSchema,
+      manual: z.boolean(),
+      photoPath: z.string().nullable(),
+    })
+    .transform(({ amount, reason, link, ...values }) => ({
+      ...values,
+      amountMinor: amount,
+      reason: reason || null,
+      link: link ?? null,
+    }));
+}

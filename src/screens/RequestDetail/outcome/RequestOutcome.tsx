@@ -1,0 +1,71 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Icon } from '../../../components/Icon';
+import { useAmountFormat } from '../../../libs/hooks/useAmountFormat';
+import { usePartnerName } from '../../../libs/hooks/usePartnerName';
+import { useSession } from '../../../libs/hooks/useSession';
+import { useNotices } from '../../../libs/queries/notifications';
+import type { DisplayedRequestDetail } from '../../../libs/queue/displayedRequest';
+import { formatAmount } from '../../../libs/utils/formatAmount';
+import { AgreementAvatars } from './AgreementAvatars';
+import { CompromisePanel } from './CompromisePanel';
+import { OutcomePanel } from './OutcomePanel';
+import { PausePanel } from './PausePanel';
+
+/** Says where the decision stands. Renders nothing for a pending or withdrawn request. */
+export function RequestOutcome({
+  request,
+}: {
+  request: DisplayedRequestDetail;
+}): ReactElement | null {
+  const { t } = useTranslation('request', { keyPrefix: 'outcome' });
+  const { userId } = useSession();
+  const name = usePartnerName(request.coupleId);
+  const format = useAmountFormat(request.coupleId);
+  const hasUnreadNotice = useNotices().data?.some(notice => notice.requestId === request.id);
+  const [isOutcomeUnseen] = useState(request.closedAt === null || Boolean(hasUnreadNotice));
+  const answerNote = request.events?.find(event => event.type === 'answered')?.note;
+
+  switch (request.status) {
+    case 'paused':
+      return request.pauseUntil === null ? null : (
+        <PausePanel pauseUntil={request.pauseUntil} events={request.events ?? []} />
+      );
+    case 'compromise_proposed':
+      return <CompromisePanel request={request} />;
+    case 'approved':
+    case 'approved_with_conditions':
+    case 'compromise_accepted':
+      return (
+        <OutcomePanel
+          tone="approved"
+          leading={<AgreementAvatars coupleId={request.coupleId} isCelebrating={isOutcomeUnseen} />}
+          title={t('agreed')}
+          note={request.conditions ?? request.compromiseNote ?? answerNote}
+          message={t('agreedWithoutNote')}
+        />
+      );
+    case 'auto_approved':
+      return (
+        <OutcomePanel
+          tone="approved"
+          leading={<Icon name="flash" color="approved" size={28} />}
+          title={t('autoApproved')}
+          message={t('withinLimit', { limit: formatAmount(request.approvalLimitMinor, format) })}
+        />
+      );
+    case 'declined':
+      return (
+        <OutcomePanel
+          tone="neutral"
+          title={
+            request.requesterId === userId ? t('partnerDeclined', { name }) : t('viewerDeclined')
+          }
+          note={answerNote}
+        />
+      );
+    default:
+      return null;
+  }
+}
