@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAnnouncement } from '../libs/hooks/useAnnouncement';
-import type { DroppedActionNotice } from '../libs/queue/useDroppedActions';
 import { createThemedStyles } from '../libs/theme/createThemedStyles';
 import { radii, spacing } from '../libs/theme/metrics';
 import { AppText } from './AppText';
@@ -12,7 +11,7 @@ import { Icon } from './Icon';
 import { LinkButton } from './LinkButton';
 
 interface DroppedActionCardProps {
-  notice: DroppedActionNotice;
+  notice: { title: string; message: string; typedText: string | null; dismiss(): void };
   onEdit?: () => void;
 }
 

@@ -12,6 +12,7 @@ import { useMarkResourceRead } from '../../libs/queries/notifications';
 import { useRuleChange } from '../../libs/queries/ruleChanges';
 import { radii } from '../../libs/theme/metrics';
 import type { ScreenProps } from '../../navigation/types';
+import { DecisionButtons } from './DecisionButtons';
 import { RuleChangeSummary } from './RuleChangeSummary';
 
 export function RuleChangeScreen({ navigation, route }: ScreenProps<'RuleChange'>): ReactElement {
