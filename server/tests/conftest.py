@@ -143,6 +143,19 @@ def user(sign_in):
 
 
 @pytest.fixture
+def creator(sign_in):
+    """A user whose couple is waiting for a partner."""
+    creator = sign_in("jo@example.com")
+    creator.create_couple("Jo")
+    return creator
+
+
+@pytest.fixture
+def invite_code(creator):
+    return creator.get_me()["couple"]["invite"]["code"]
+
+
+@pytest.fixture
 def couple(sign_in):
     """The active couple of Alex, the requester, and Sam, the responder."""
     return PairedCouple(sign_in("alex@example.com"), sign_in("sam@example.com"))

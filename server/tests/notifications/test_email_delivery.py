@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 
 from tests.support.api_client import pluck
-from tests.support.concurrency import run_in_parallel
+from tests.support.concurrency import run_race
 
 
 def test_unacknowledged_notification_is_emailed(due_notification, run_email_task, mail_catcher):
@@ -53,8 +53,8 @@ def test_later_run_sends_no_second_email(due_notification, clock, run_email_task
     assert len(mail_catcher.get_messages()) == 1
 
 
-def test_parallel_runs_send_one_email(due_notification, run_email_task, mail_catcher):
-    run_in_parallel(*[run_email_task] * 4)
+def test_parallel_runs_send_one_email(due_notification, database, run_email_task, mail_catcher):
+    run_race(database, run_email_task, run_email_task)
 
     assert len(mail_catcher.get_messages()) == 1
 

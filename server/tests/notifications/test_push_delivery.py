@@ -5,7 +5,7 @@ import pytest
 from dev.environment import LOOPBACK_HOST
 from dev.resources import find_free_port
 from tests.support.api_client import pluck
-from tests.support.concurrency import run_in_parallel
+from tests.support.concurrency import run_race
 from twoyes.notifications.push_delivery import push_pending_notifications
 
 
@@ -72,8 +72,8 @@ def test_auto_approval_is_pushed(couple, push_sender, run_push_task):
     assert "request_auto_approved" in pluck(push_sender.messages, "type")
 
 
-def test_parallel_runs_push_once(pending_request, push_sender, run_push_task):
-    run_in_parallel(*[run_push_task] * 4)
+def test_parallel_runs_push_once(pending_request, database, push_sender, run_push_task):
+    run_race(database, run_push_task, run_push_task)
 
     assert push_sender.tokens == ["phone"]
 

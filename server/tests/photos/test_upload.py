@@ -4,8 +4,8 @@ import pytest
 from PIL import Image
 
 from tests.support.api_client import get_error
-from tests.support.concurrency import run_in_parallel
 from tests.support.photos import create_image, get_photo, upload_photo
+from twoyes.photos.images import encode_photo
 
 FIFTEEN_MEBIBYTES = 15 * 1024 * 1024
 # An orientation, followed by a resolution that is stored as text.
@@ -75,13 +75,21 @@ def test_second_photo_is_refused(requester, pending_request):
     assert get_error(response) == (409, "photo_already_set")
 
 
-def test_parallel_uploads_have_one_winner(requester, pending_request):
-    responses = run_in_parallel(
-        lambda: upload_photo(requester, pending_request, create_image(color="red")),
-        lambda: upload_photo(requester, pending_request, create_image(color="blue")),
-    )
+def test_upload_is_refused_if_another_finishes_during_its_encoding(
+    requester, pending_request, sign_in, build_app, monkeypatch
+):
+    other_device = sign_in(requester.email, build_app())
 
-    assert sorted(response.status_code for response in responses) == [200, 409]
+    def encode_after_other_upload(upload):
+        monkeypatch.setattr("twoyes.photos.service.encode_photo", encode_photo)
+        upload_photo(other_device, pending_request, create_image(color="blue"))
+        return encode_photo(upload)
+
+    monkeypatch.setattr("twoyes.photos.service.encode_photo", encode_after_other_upload)
+
+    response = upload_photo(requester, pending_request, create_image(color="red"))
+
+    assert get_error(response) == (409, "photo_already_set")
 
 
 @pytest.mark.parametrize(

@@ -10,10 +10,10 @@ import pytest
 import requests
 
 from dev.environment import LOOPBACK_HOST, SERVER_DIRECTORY
+from dev.polling import wait_for_api
 from dev.processes import run_process
 from dev.resources import find_free_port
 from tests.support.api_client import pluck
-from tests.support.polling import wait_for_api
 
 DEV_COMMAND = [sys.executable, "-m", "dev", "--temporary"]
 

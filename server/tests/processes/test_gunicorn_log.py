@@ -4,9 +4,9 @@ import pytest
 import requests
 
 from dev.environment import LOOPBACK_HOST
+from dev.polling import TIMEOUT_SECONDS
 from dev.processes import build_api_command, run_process
 from dev.resources import find_free_port
-from tests.support.polling import TIMEOUT_SECONDS
 from tests.support.server_processes import build_environment, run_api
 
 

@@ -8,9 +8,9 @@ import requests
 from sqlalchemy import select
 
 from dev.backdating import backdate_request
+from dev.polling import wait_until
+from dev.redis_server import RedisServer
 from tests.support.api_client import pluck
-from tests.support.polling import wait_until
-from tests.support.redis_server import RedisServer
 from tests.support.server_processes import count_subscribers, run_api, run_worker
 from twoyes.purchase_requests.models import RequestEvent
 from twoyes.task_queue import TaskName

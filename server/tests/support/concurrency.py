@@ -1,14 +1,45 @@
+"""Makes database transactions overlap in a known order."""
+
 from concurrent.futures import ThreadPoolExecutor
-from threading import Barrier
+from threading import Event
+
+from sqlalchemy import Engine, event, text
+
+from dev.polling import wait_until
+
+COUNT_BLOCKED_CONNECTIONS = text("""
+    SELECT count(*) FROM pg_stat_activity
+    WHERE datname = current_database() AND wait_event_type = 'Lock'
+""")
 
 
-def run_in_parallel(*functions):
-    """Start all `functions` at the same moment, each on a thread, and return their results."""
-    barrier = Barrier(len(functions))
+def run_race(database, first_call, *later_calls):
+    """Run each call on its own thread, and return the results in the order of the calls.
 
-    def run(function):
-        barrier.wait()
-        return function()
+    `first_call` is suspended just before its first COMMIT, until each later call has either
+    finished or blocked on a database lock. So `first_call` always wins, and a later call that
+    omits a lock always acts on stale rows.
+    """
+    commit_reached, commit_allowed = Event(), Event()
 
-    with ThreadPoolExecutor(len(functions)) as executor:
-        return list(executor.map(run, functions))
+    def suspend_first_commit(_connection):
+        if not commit_reached.is_set():
+            commit_reached.set()
+            commit_allowed.wait()
+
+    event.listen(Engine, "commit", suspend_first_commit)
+    with ThreadPoolExecutor(1 + len(later_calls)) as executor:
+        try:
+            first_future = executor.submit(first_call)
+            wait_until(commit_reached.is_set)
+            later_futures = [executor.submit(call) for call in later_calls]
+            wait_until(lambda: _are_finished_or_blocked(database, later_futures))
+        finally:
+            commit_allowed.set()
+    event.remove(Engine, "commit", suspend_first_commit)
+    return [future.result() for future in [first_future, *later_futures]]
+
+
+def _are_finished_or_blocked(database, futures):
+    unfinished_count = sum(not future.done() for future in futures)
+    return database.scalar(COUNT_BLOCKED_CONNECTIONS) == unfinished_count

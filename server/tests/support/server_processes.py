@@ -5,9 +5,9 @@ from contextlib import contextmanager
 from redis import Redis
 
 from dev.environment import LOOPBACK_HOST
+from dev.polling import wait_for_api, wait_until
 from dev.processes import build_api_command, build_worker_command, run_process
 from dev.resources import find_free_port
-from tests.support.polling import wait_for_api, wait_until
 from tests.support.socket_client import SocketClient
 from twoyes.live_updates.message_queue import get_channel
 

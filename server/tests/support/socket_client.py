@@ -7,7 +7,7 @@ rely on the order to show that an event was not sent: a later event arrives firs
 import websocket
 from socketio import packet
 
-from tests.support.polling import TIMEOUT_SECONDS
+from dev.polling import TIMEOUT_SECONDS
 
 ENGINE_IO_PING = "2"
 ENGINE_IO_MESSAGE = "4"
