@@ -15,9 +15,11 @@ STOP_TIMEOUT_SECONDS = 15
 CELERY_COMMAND = [sys.executable, "-m", "celery", "--quiet", "--app=twoyes.worker"]
 
 
-def build_api_command(host: str, port: int) -> list[str]:
-    options = [f"--bind={host}:{port}", "--workers=1"]
-    return [sys.executable, "-m", "gunicorn", *options, "twoyes.wsgi:app"]
+def build_api_command(
+    host: str, port: int, *, wsgi_app: str = "twoyes.wsgi:app", worker_count: int = 1
+) -> list[str]:
+    options = [f"--bind={host}:{port}", f"--workers={worker_count}"]
+    return [sys.executable, "-m", "gunicorn", *options, wsgi_app]
 
 
 def build_worker_command() -> list[str]:

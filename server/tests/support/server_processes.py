@@ -27,9 +27,9 @@ def count_subscribers(settings):
 def run_api(settings, *, wsgi_app="twoyes.wsgi:app", stderr=None):
     """Yield the URL of a gunicorn process that has subscribed to the Socket.IO channel."""
     port = find_free_port()
-    *command, _ = build_api_command(LOOPBACK_HOST, port)
+    command = build_api_command(LOOPBACK_HOST, port, wsgi_app=wsgi_app)
     initial_subscriber_count = count_subscribers(settings)
-    with run_process([*command, wsgi_app], build_environment(settings), stderr):
+    with run_process(command, build_environment(settings), stderr):
         api_url = wait_for_api(port)
         # A process subscribes when its first socket connects.
         SocketClient(api_url, auth=None).close()

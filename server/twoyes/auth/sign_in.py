@@ -9,13 +9,13 @@ from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 
 from twoyes.auth.models import AuthSession, SignInCode
+from twoyes.auth.sessions import start_session
 from twoyes.clock import get_current_time
 from twoyes.errors import BadRequestError, ErrorCode, ServiceUnavailableError
 from twoyes.extensions import db
 from twoyes.hashing import compute_keyed_hash
 from twoyes.mail import MailDeliveryError, send_email
 from twoyes.rate_limits.service import RateLimit, enforce_rate_limits, record_attempt
-from twoyes.users.service import get_or_create_user
 
 logger = logging.getLogger(__name__)
 
@@ -57,21 +57,18 @@ def send_sign_in_code(email: str, ip_address: str | None) -> None:
 
 
 def verify_sign_in_code(email: str, code: str) -> AuthSession:
-    """Consume the code and start a session. The first sign-in creates the account."""
+    """Consume the code and start a session."""
     invalid_code_error = BadRequestError(ErrorCode.INVALID_CODE, "the code is wrong or expired")
     stored_code = db.session.get(SignInCode, compute_keyed_hash(email), with_for_update=True)
     if stored_code is None or not _is_usable(stored_code):
         raise invalid_code_error
-    if not hmac.compare_digest(stored_code.code_hash, _hash_code(email, code)):
+    if not hmac.compare_digest(stored_code.code_hash, hash_code(email, code)):
         stored_code.failed_attempt_count += 1
         db.session.commit()
         raise invalid_code_error
 
     db.session.delete(stored_code)
-    session = AuthSession(user=get_or_create_user(email))
-    db.session.add(session)
-    db.session.commit()
-    return session
+    return start_session(email)
 
 
 def delete_expired_codes() -> None:
@@ -80,7 +77,7 @@ def delete_expired_codes() -> None:
 
 def _store_code(email: str, code: str) -> None:
     values = {
-        "code_hash": _hash_code(email, code),
+        "code_hash": hash_code(email, code),
         "failed_attempt_count": 0,
         "expires_at": get_current_time() + timedelta(minutes=CODE_LIFETIME_MINUTES),
     }
@@ -98,5 +95,5 @@ def _is_usable(stored_code: SignInCode) -> bool:
     )
 
 
-def _hash_code(email: str, code: str) -> bytes:
+def hash_code(email: str, code: str) -> bytes:
     return compute_keyed_hash(f"{email}:{code}")
