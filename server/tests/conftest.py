@@ -13,13 +13,11 @@ from dev.resources import create_temporary_database, create_temporary_namespace
 from tests.support.api_client import ApiClient
 from tests.support.paired_couple import PairedCouple
 from twoyes.app import create_app
-from twoyes.auth.models import AuthSession
-from twoyes.auth.sessions import create_token
+from twoyes.auth.sessions import create_token, start_session
 from twoyes.config import Settings
 from twoyes.extensions import db
 from twoyes.notifications.push import SocketPushSender
 from twoyes.photos.storage import create_file_storage
-from twoyes.users.service import get_or_create_user
 
 
 @pytest.fixture(scope="session")
@@ -125,15 +123,13 @@ def client(app):
 def sign_in(app):
     """A function that starts a session for an email address and returns its ApiClient."""
 
-    def start_session(email, app=app):
+    def create_client(email, app=app):
         with app.app_context():
-            session = AuthSession(user=get_or_create_user(email))
-            db.session.add(session)
-            db.session.commit()
+            session = start_session(email)
             token = create_token(session)
         return ApiClient(app, token=token, user_id=str(session.user_id), email=email)
 
-    return start_session
+    return create_client
 
 
 @pytest.fixture

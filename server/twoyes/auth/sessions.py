@@ -12,12 +12,21 @@ from twoyes.auth.models import AuthSession
 from twoyes.clock import get_current_time
 from twoyes.extensions import db
 from twoyes.live_updates.publishing import disconnect_session
+from twoyes.users.service import get_or_create_user
 
 IDLE_TIMEOUT = timedelta(days=90)
 # Recording every use would turn each read into a write.
 LAST_USED_RESOLUTION = timedelta(days=1)
 
 SELECT_SESSION = select(AuthSession).where(AuthSession.id == bindparam("session_id"))
+
+
+def start_session(email: str) -> AuthSession:
+    """Add a session for a verified `email`, and commit. The first one creates the account."""
+    session = AuthSession(user=get_or_create_user(email))
+    db.session.add(session)
+    db.session.commit()
+    return session
 
 
 def create_token(session: AuthSession) -> str:
