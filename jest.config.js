@@ -1,3 +1,6 @@
+// A zone far from UTC, so that confusing UTC with local time fails a test on every machine.
+process.env.TZ = 'America/Los_Angeles';
+
 // Name prefixes of the packages that publish ES modules or untranspiled source.
 const TRANSFORMED_PACKAGES = [
   'react-native',

@@ -8,6 +8,7 @@ import { render, userEvent } from '@testing-library/react-native';
 import type { ComponentType, FunctionComponent } from 'react';
 
 import { AppProviders } from '../src/AppProviders';
+import { ToastHost } from '../src/components/ToastHost';
 import { createEnvironment, type EnvironmentOptions, flushPromises } from './environment';
 import { WhenUserLoaded } from './WhenUserLoaded';
 
@@ -36,6 +37,7 @@ export async function renderScreen<Props>(
           </Stack.Navigator>
         </NavigationContainer>
       </WhenUserLoaded>
+      <ToastHost />
     </AppProviders>,
   );
   await flushPromises();
