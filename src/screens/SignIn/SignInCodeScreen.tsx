@@ -60,7 +60,7 @@ export function SignInCodeScreen({ navigation, route }: ScreenProps<'SignInCode'
           autoComplete="one-time-code"
           inputMode="numeric"
           onChangeText={changeCode}
-          onSubmitEditing={submitCode}
+          onSubmitEditing={verifyCode.isPending ? undefined : submitCode}
         />
         <ResendCodeButton email={email} onSent={() => changeCode('')} />
       </ScreenBody>

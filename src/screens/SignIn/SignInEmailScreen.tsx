@@ -63,7 +63,7 @@ export function SignInEmailScreen({ navigation }: ScreenProps<'SignInEmail'>): R
           autoCorrect={false}
           enterKeyHint="send"
           inputMode="email"
-          onSubmitEditing={() => submitForm()}
+          onSubmitEditing={requestCode.isPending ? undefined : () => submitForm()}
         />
       </ScreenBody>
     </Screen>
