@@ -14,22 +14,38 @@ const MAX_PASTE_LENGTH = 500;
 
 interface CodeInputProps extends Omit<TextInputProps, 'style'> {
   'aria-label': string;
+  value: string;
   errorMessage?: string | null;
+  onChangeText: (text: string) => void;
   ref?: Ref<TextInput>;
 }
 
-export function CodeInput({ errorMessage, ...inputProps }: CodeInputProps): ReactElement {
+export function CodeInput({
+  value,
+  errorMessage,
+  onChangeText,
+  ...inputProps
+}: CodeInputProps): ReactElement {
   const styles = useStyles();
   const { colorScheme } = useTheme();
+
+  // A paste or autofill appends to `value`. If it is a whole code, it replaces `value` instead.
+  function handleChangeText(text: string): void {
+    const appendedText = text.startsWith(value) ? text.slice(value.length) : '';
+    onChangeText(appendedText.length >= CODE_LENGTH ? appendedText : text);
+  }
+
   return (
     <View style={styles.gap}>
       <CodeField
         {...inputProps}
+        value={value}
+        onChangeText={handleChangeText}
         cellCount={CODE_LENGTH}
         keyboardAppearance={colorScheme}
         maxLength={MAX_PASTE_LENGTH}
         // The paste menu opens only from a visible caret.
-        caretHidden={Boolean(inputProps.value)}
+        caretHidden={value !== ''}
         rootStyle={styles.gap}
         renderCell={({ index, symbol, isFocused }) => (
           <View
