@@ -21,7 +21,10 @@ export function PairingScreen({ navigation }: ScreenProps<'Pairing'>): ReactElem
   const { t } = useTranslation('onboarding');
   const me = useMe();
   const refresh = useRefresh(me);
-  const notices = useNoticeItems();
+  // A notice opens its couple's History, which is missing until `me` is refetched after leaving.
+  const notices = useNoticeItems().filter(({ coupleId }) =>
+    me.data?.pastCouples.some(({ id }) => id === coupleId),
+  );
   const droppedActions = useDroppedActions();
 
   function openHistory(coupleId: string): void {
