@@ -52,3 +52,8 @@ export function createFakeFileStorage(files: Map<string, ArrayBuffer>): FileStor
     },
   };
 }
+
+/** Makes every later write fail, as on a device without free space. */
+export function failStorageWrites(services: { keyValueStorage: KeyValueStorageService }) {
+  return jest.spyOn(services.keyValueStorage, 'setItem').mockRejectedValue(new Error('disk full'));
+}
