@@ -1,4 +1,4 @@
-import { expect, test } from '@playwright/test';
+import { expect, test, type Locator } from '@playwright/test';
 import path from 'node:path';
 import { findAccessibilityViolations } from './accessibility';
 import type { Phone } from './Phone';
@@ -31,8 +31,13 @@ async function checkAccessibility({ page }: Phone, name: string): Promise<void> 
   }
 }
 
-/** Writes pictures of the screen under `npm run screenshots`, and runs axe on it under `npm test`. */
-export async function capture(phone: Phone, name: string): Promise<void> {
+/**
+ * Waits for `content`, a text or an element that identifies the state. Then writes pictures of the
+ * screen under `npm run screenshots`, or runs axe on it under `npm test`.
+ */
+export async function captureScreen(phone: Phone, name: string, content: string | RegExp | Locator): Promise<void> {
+  const isText = typeof content === 'string' || content instanceof RegExp;
+  await expect((isText ? phone.getByText(content) : content).first()).toBeVisible();
   if (test.info().project.name === 'screenshots') {
     await writeScreenshots(phone, name);
   } else {
