@@ -11,6 +11,7 @@ from twoyes import health
 from twoyes.account import routes as account_routes
 from twoyes.api.endpoints import StrictJSONProvider
 from twoyes.api.error_handlers import register_error_handlers
+from twoyes.api.request_body import MAX_JSON_BYTES, buffer_json_body
 from twoyes.auth import routes as auth_routes
 from twoyes.auth.guard import authenticate_request
 from twoyes.auth.sessions import authenticate_token
@@ -29,7 +30,6 @@ from twoyes.request_logging import init_request_logging
 from twoyes.rules import routes as rule_routes
 from twoyes.task_queue import init_task_queue
 
-MAX_JSON_BYTES = 64 * 1024
 MIGRATIONS_DIRECTORY = Path(__file__).parent / "migrations"
 
 BLUEPRINTS = (
@@ -69,6 +69,7 @@ def create_app(settings: Settings, push_sender: PushSender, file_storage: FileSt
     init_push_sender(app, push_sender)
     init_file_storage(app, file_storage)
 
+    app.before_request(buffer_json_body)
     app.before_request(authenticate_request)
     app.after_request(_add_default_headers)
     register_error_handlers(app)

@@ -1,10 +1,10 @@
-"""No route serves a stranger. The cases come from openapi.json, so a new route cannot be missed."""
+"""No route serves a non-member. The cases come from openapi.json, so they cover new routes too."""
 
 import pytest
 from sqlalchemy import select
 
 from tests.support.api_client import get_error, pluck
-from tests.support.openapi import OPERATIONS
+from tests.support.openapi import OPERATIONS, is_uuid
 from tests.support.photos import create_image, upload_photo
 from twoyes.notifications.models import Notification
 
@@ -51,7 +51,7 @@ def test_route_without_a_token_is_unauthorized(client, foreign_ids, operation):
 
 @pytest.mark.parametrize(
     "operation",
-    [operation for operation in OPERATIONS if operation.list_id_parameters("path")],
+    [operation for operation in OPERATIONS if operation.list_parameters("path")],
     ids=str,
 )
 def test_foreign_id_in_the_path_is_not_found(requester, foreign_ids, operation):
@@ -66,7 +66,7 @@ def test_every_id_in_a_query_has_a_test_in_this_module():
     parameters = {
         f"{operation} {name}"
         for operation in OPERATIONS
-        for name in operation.list_id_parameters("query")
+        for name in operation.list_parameters("query", is_uuid)
     }
 
     assert parameters == {
@@ -88,7 +88,7 @@ def test_foreign_category_id_in_the_query_matches_nothing(requester, foreign_ids
 
 
 def test_every_id_in_a_body_has_a_test_in_this_module():
-    fields = {field for operation in OPERATIONS for field in operation.list_body_id_fields()}
+    fields = {field for operation in OPERATIONS for field in operation.list_body_fields(is_uuid)}
 
     assert fields == {
         "CreateRequestBody.categoryId",
@@ -153,7 +153,7 @@ def test_foreign_id_in_a_rule_change_is_not_found(
     [
         operation
         for operation in OPERATIONS
-        if "NotificationIdsBody.ids" in operation.list_body_id_fields()
+        if "NotificationIdsBody.ids" in operation.list_body_fields(is_uuid)
     ],
     ids=str,
 )

@@ -3,7 +3,7 @@ from io import BytesIO
 import pytest
 from PIL import Image
 
-from tests.support.api_client import get_error
+from tests.support.api_client import CHUNKED_OPTIONS, get_error
 from tests.support.photos import create_image, get_photo, upload_photo
 from twoyes.photos.images import encode_photo
 
@@ -133,13 +133,9 @@ def test_file_over_15_mebibytes_is_refused(requester, pending_request):
 
 
 def test_chunked_file_over_15_mebibytes_is_refused(requester, pending_request):
-    response = upload_photo(
-        requester,
-        pending_request,
-        create_image().ljust(FIFTEEN_MEBIBYTES + 100),
-        headers={"Transfer-Encoding": "chunked"},
-        environ_overrides={"wsgi.input_terminated": True},
-    )
+    content = create_image().ljust(FIFTEEN_MEBIBYTES + 100)
+
+    response = upload_photo(requester, pending_request, content, **CHUNKED_OPTIONS)
 
     assert get_error(response) == (413, "payload_too_large")
 

@@ -2,6 +2,11 @@
 
 from pydantic.alias_generators import to_camel
 
+CHUNKED_OPTIONS = {
+    "headers": {"Transfer-Encoding": "chunked"},
+    "environ_overrides": {"wsgi.input_terminated": True},
+}
+
 
 def to_json(fields):
     return {to_camel(name): value for name, value in fields.items()}

@@ -21,19 +21,24 @@ class Operation:
     def requires_token(self):
         return "security" in self.description
 
-    def list_id_parameters(self, location):
-        """Return the names of the UUID parameters in `location`, which is "path" or "query"."""
+    @property
+    def json_schema(self):
+        """The schema of the JSON body, which is empty if the operation takes none."""
+        content = self.description.get("requestBody", {}).get("content", {})
+        return content.get("application/json", {}).get("schema", {})
+
+    def list_parameters(self, location, matches_schema=bool):
+        """Return the names of the matching parameters in `location`, which is "path" or "query"."""
         return [
-            name
+            parameter["name"]
             for parameter in self.description["parameters"]
             if parameter["in"] == location
-            for name in _find_id_fields(parameter["schema"], parameter["name"])
+            and any(_find_fields(parameter["schema"], parameter["name"], matches_schema))
         ]
 
-    def list_body_id_fields(self):
-        """Return the UUID fields of the JSON body at any depth, each as "Schema.field"."""
-        content = self.description.get("requestBody", {}).get("content", {})
-        return list(_find_id_fields(content.get("application/json", {}).get("schema", {}), "body"))
+    def list_body_fields(self, matches_schema):
+        """Return the matching fields of the JSON body at any depth, each as "Schema.field"."""
+        return list(_find_fields(self.json_schema, "body", matches_schema))
 
 
 OPERATIONS = [
@@ -43,14 +48,22 @@ OPERATIONS = [
 ]
 
 
-def _find_id_fields(schema, name):
+def is_uuid(schema):
+    return schema.get("format") == "uuid"
+
+
+def is_string(schema):
+    return schema.get("type") == "string"
+
+
+def _find_fields(schema, name, matches_schema):
     if "$ref" in schema:
         schema = DOCUMENT["components"]["schemas"][schema["$ref"].split("/")[-1]]
-    if schema.get("format") == "uuid":
+    if matches_schema(schema):
         yield name
     if "items" in schema:
-        yield from _find_id_fields(schema["items"], name)
+        yield from _find_fields(schema["items"], name, matches_schema)
     for variant in schema.get("anyOf", []) + schema.get("oneOf", []):
-        yield from _find_id_fields(variant, name)
+        yield from _find_fields(variant, name, matches_schema)
     for field_name, field_schema in schema.get("properties", {}).items():
-        yield from _find_id_fields(field_schema, f"{schema['title']}.{field_name}")
+        yield from _find_fields(field_schema, f"{schema['title']}.{field_name}", matches_schema)

@@ -1,9 +1,9 @@
 from uuid import UUID
 
-from flask import Blueprint, Response, request
-from werkzeug.exceptions import RequestEntityTooLarge
+from flask import Blueprint, Response
 
 from twoyes.api.endpoints import endpoint
+from twoyes.api.request_body import read_body
 from twoyes.auth.guard import get_current_user
 from twoyes.photos import service
 from twoyes.photos.schemas import PhotoQuery
@@ -24,7 +24,8 @@ def set_photo(request_id: UUID) -> PurchaseRequestDetail:
     Repeating the same bytes returns the current request.
     """
     user = get_current_user()
-    purchase_request = service.set_photo(user, request_id, _read_upload())
+    release_connection()
+    purchase_request = service.set_photo(user, request_id, read_body(MAX_UPLOAD_BYTES))
     return serialize_request(purchase_request, user)
 
 
@@ -34,13 +35,3 @@ def get_photo(request_id: UUID, query: PhotoQuery) -> Response:
     """Get a request's photo. Its longer edge is at most 2,048 pixels, or 480 for the thumbnail."""
     content = service.load_photo(get_current_user(), request_id, query.size)
     return Response(content, mimetype="image/jpeg")
-
-
-def _read_upload() -> bytes:
-    release_connection()
-    # Werkzeug truncates a chunked body at this limit, so one more byte reveals an oversized one.
-    request.max_content_length = MAX_UPLOAD_BYTES + 1
-    upload = request.get_data()
-    if len(upload) > MAX_UPLOAD_BYTES:
-        raise RequestEntityTooLarge
-    return upload
