@@ -42,7 +42,12 @@ export function ConfirmationSheet({
             isLoading={isLoading}
             onPress={onConfirm}
           />
-          <Button label={t('actions.cancel')} variant="soft" onPress={onClose} />
+          <Button
+            label={t('actions.cancel')}
+            variant="soft"
+            isDisabled={isLoading}
+            onPress={onClose}
+          />
         </>
       }
     >
