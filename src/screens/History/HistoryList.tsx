@@ -46,6 +46,8 @@ export function HistoryList({
 
   return (
     <ScreenList
+      // A new key resets the scroll position, so that other results start at their first row.
+      key={JSON.stringify(filters)}
       data={requests}
       keyExtractor={request => request.id}
       renderItem={({ item, index }) => (
