@@ -18,9 +18,15 @@ export function PastHistoryScreen({ navigation, route }: ScreenProps<'PastHistor
   const name = usePartnerName(couple.id);
   const showErrorToast = useErrorToast();
   const exportHistory = useExportHistory();
+  function startExport(): void {
+    if (!exportHistory.isPending) {
+      exportHistory.mutate({ coupleId: couple.id }, { onError: showErrorToast });
+    }
+  }
+
   const exportAction = {
     label: exportHistory.isPending ? t('past.exporting') : t('past.export'),
-    onPress: () => exportHistory.mutate({ coupleId: couple.id }, { onError: showErrorToast }),
+    onPress: startExport,
   };
   return (
     <Screen header={<Header title={t('past.title', { name })} onBack={navigation.goBack} />}>

@@ -26,8 +26,15 @@ export function useProposalSheet(): ProposalSheet {
     navigation.goBack();
   }
 
+  function proposeChange(body: RuleChangeBody): void {
+    // The return key still submits while the button is busy.
+    if (!submission.isPending) {
+      submission.mutate(body, { onSuccess: handleSuccess });
+    }
+  }
+
   return {
-    proposeChange: body => submission.mutate(body, { onSuccess: handleSuccess }),
+    proposeChange,
     sheetProps: { submitLabel: t('propose', { name }), submission, onClose: navigation.goBack },
   };
 }
