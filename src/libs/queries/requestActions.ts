@@ -5,6 +5,7 @@ import type { PurchaseRequest, PurchaseRequestDetail } from '../../types/api.gen
 import { refreshRequest, storeRequest } from '../cache/requestCache';
 import { useCouple } from '../hooks/useCouple';
 import { useSession } from '../hooks/useSession';
+import { useSingleFlight } from '../hooks/useSingleFlight';
 import type { BaseAction, NewRequest, Transition } from '../queue/queueStore';
 import { markResourceRead } from './notifications';
 
@@ -20,11 +21,11 @@ export function useCreateRequest(): UseMutationResult<string, Error, CreateReque
   const { queue } = useSession();
   const { couple } = useCouple();
   return useMutation({
-    mutationFn: async ({ photoPath, ...body }) => {
+    mutationFn: useSingleFlight(async ({ photoPath, ...body }: CreateRequestInput) => {
       const request = { id: generateUuid(), coupleId: couple.id, title: body.title };
       await queue.enqueueAction({ ...buildBaseAction(request), type: 'create', body, photoPath });
       return request.id;
-    },
+    }),
   });
 }
 
@@ -32,12 +33,13 @@ export function useCreateRequest(): UseMutationResult<string, Error, CreateReque
 export function useTransitionRequest(): UseMutationResult<void, Error, TransitionInput> {
   const session = useSession();
   return useMutation({
-    mutationFn: ({ request, ...transition }) =>
+    mutationFn: useSingleFlight(({ request, ...transition }: TransitionInput) =>
       session.queue.enqueueAction({
         ...buildBaseAction(request),
         type: 'transition',
         body: { ...transition, version: request.version },
       }),
+    ),
     onSuccess: (_, { request }) => markResourceRead(session, request.id),
   });
 }
@@ -46,8 +48,9 @@ export function useTransitionRequest(): UseMutationResult<void, Error, Transitio
 export function useCommentOnRequest(): UseMutationResult<void, Error, CommentInput> {
   const { queue } = useSession();
   return useMutation({
-    mutationFn: ({ request, note }) =>
+    mutationFn: useSingleFlight(({ request, note }: CommentInput) =>
       queue.enqueueAction({ ...buildBaseAction(request), type: 'comment', body: { note } }),
+    ),
   });
 }
 
