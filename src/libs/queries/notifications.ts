@@ -42,15 +42,18 @@ export function useNotices(): NoticesState {
   return { data, error, refetch, dismissNotices: ids => markRead(session, ids) };
 }
 
-/** Marks the notifications of a request or rule change as read while its screen is visible. */
-export function useMarkResourceRead(resourceId: string): void {
+/**
+ * Marks the notifications of a request or rule change as read while its screen is visible.
+ * `resourceId` is undefined until the resource has loaded.
+ */
+export function useMarkResourceRead(resourceId: string | undefined): void {
   const session = useSession();
   const { data: notifications } = useNotificationsQuery();
   const isFocused = useIsFocused();
   const { isContentVisible } = useAppLock();
 
   useEffect(() => {
-    if (notifications && isFocused && isContentVisible) {
+    if (resourceId && notifications && isFocused && isContentVisible) {
       markResourceRead(session, resourceId);
     }
   }, [session, resourceId, notifications, isFocused, isContentVisible]);

@@ -27,7 +27,7 @@ export function RequestDetailScreen({
   const query = useRequest(requestId);
   const { data: request, error } = query;
   const refresh = useRefresh(query);
-  useMarkResourceRead(requestId);
+  useMarkResourceRead(request?.id);
   const droppedActionCards = useDroppedActions(requestId).map(notice => (
     <DroppedActionCard key={notice.action.id} notice={notice} />
   ));

@@ -1,17 +1,17 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Icon } from '../../../components/Icon';
 import { useAmountFormat } from '../../../libs/hooks/useAmountFormat';
 import { usePartnerName } from '../../../libs/hooks/usePartnerName';
 import { useSession } from '../../../libs/hooks/useSession';
-import { useNotices } from '../../../libs/queries/notifications';
 import type { DisplayedRequestDetail } from '../../../libs/queue/displayedRequest';
 import { formatAmount } from '../../../libs/utils/formatAmount';
 import { AgreementAvatars } from './AgreementAvatars';
 import { CompromisePanel } from './CompromisePanel';
 import { OutcomePanel } from './OutcomePanel';
 import { PausePanel } from './PausePanel';
+import { useIsAgreementUnseen } from './useIsAgreementUnseen';
 
 /** Says where the decision stands. Renders nothing for a pending or withdrawn request. */
 export function RequestOutcome({
@@ -23,8 +23,7 @@ export function RequestOutcome({
   const { userId } = useSession();
   const name = usePartnerName(request.coupleId);
   const format = useAmountFormat(request.coupleId);
-  const hasUnreadNotice = useNotices().data?.some(notice => notice.requestId === request.id);
-  const [isOutcomeUnseen] = useState(request.closedAt === null || Boolean(hasUnreadNotice));
+  const isUnseen = useIsAgreementUnseen(request);
   const answerNote = request.events?.find(event => event.type === 'answered')?.note;
 
   switch (request.status) {
@@ -40,7 +39,7 @@ export function RequestOutcome({
       return (
         <OutcomePanel
           tone="approved"
-          leading={<AgreementAvatars coupleId={request.coupleId} isCelebrating={isOutcomeUnseen} />}
+          leading={<AgreementAvatars coupleId={request.coupleId} isCelebrating={isUnseen} />}
           title={t('agreed')}
           note={request.conditions ?? request.compromiseNote ?? answerNote}
           message={t('agreedWithoutNote')}
