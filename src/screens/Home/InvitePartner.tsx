@@ -37,6 +37,7 @@ export function InvitePartner(): ReactElement {
   const nowMs = useNow();
   // The server deletes an invite some time after it expires.
   const remainingMs = invite ? Date.parse(invite.expiresAt) - nowMs : 0;
+  const isValid = remainingMs > 0;
 
   function shareCode(code: string): void {
     share
@@ -46,14 +47,14 @@ export function InvitePartner(): ReactElement {
 
   return (
     <ScreenBody onRefresh={refresh}>
-      <OfflineBanner message={t('invite.offline')} />
+      <OfflineBanner message={isValid ? t('invite.offline') : t('invite.offlineExpired')} />
       {!isShortWindow && <MemberAvatars />}
       <ScreenIntro isCentered title={t('invite.title')}>
         {t('invite.explanation')}
       </ScreenIntro>
       {invite && <InviteTicket code={invite.code} remainingMs={remainingMs} />}
       <MutationError error={renewInvite.error} />
-      {invite && remainingMs > 0 ? (
+      {invite && isValid ? (
         <Button
           icon="share-outline"
           label={t('invite.share')}
