@@ -32,6 +32,14 @@ from twoyes.task_queue import init_task_queue
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent / "migrations"
 
+POSTGRESQL_SETTINGS = (
+    "timezone=UTC",
+    # If a process hangs or its host fails during a write, it still holds the couple's lock. Without
+    # these, the couple's retries would fill the connection pool while they wait for it.
+    "lock_timeout=10s",
+    "idle_in_transaction_session_timeout=60s",
+)
+
 BLUEPRINTS = (
     auth_routes.blueprint,
     account_routes.blueprint,
@@ -95,7 +103,7 @@ def _init_database(app: Flask, settings: Settings) -> None:
         "connect_args": {
             "connect_timeout": 3,
             "tcp_user_timeout": 5000,
-            "options": "-c timezone=UTC",
+            "options": " ".join(f"-c {setting}" for setting in POSTGRESQL_SETTINGS),
         },
     }
     db.init_app(app)

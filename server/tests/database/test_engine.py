@@ -1,6 +1,9 @@
 import pytest
-from sqlalchemy import text
+from sqlalchemy import select, text
 from sqlalchemy.exc import ProgrammingError
+
+from tests.support.api_client import get_error
+from twoyes.couples.models import Couple
 
 
 def test_database_error_omits_the_parameters(database):
@@ -20,3 +23,22 @@ def test_timestamps_are_in_utc_whatever_the_time_zone_of_the_database(
     profile = user.get_me()
 
     assert profile["user"]["createdAt"] == "2040-03-01T12:00:00Z"
+
+
+@pytest.mark.parametrize(
+    ("name", "expected_value"),
+    [("lock_timeout", "10s"), ("idle_in_transaction_session_timeout", "1min")],
+)
+def test_connection_has_a_timeout(database, name, expected_value):
+    assert database.scalar(text(f"SHOW {name}")) == expected_value
+
+
+def test_lock_timeout_gives_503(couple, sign_in, build_app, database, monkeypatch):
+    monkeypatch.setattr("twoyes.app.POSTGRESQL_SETTINGS", ["lock_timeout=1ms"])
+    requester = sign_in(couple.requester.email, build_app())
+
+    with database.engine.begin() as connection:
+        connection.execute(select(Couple).with_for_update())
+        response = requester.create_request()
+
+    assert get_error(response) == (503, "service_unavailable")
