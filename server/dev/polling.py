@@ -33,6 +33,12 @@ def is_port_open(port: int) -> bool:
 def wait_for_api(port: int) -> str:
     """Return the URL of the API on `port` once it is healthy."""
     api_url = f"http://{LOOPBACK_HOST}:{port}"
-    wait_until(lambda: is_port_open(port))
-    requests.get(f"{api_url}/health", timeout=TIMEOUT_SECONDS).raise_for_status()
+    wait_until(lambda: _is_healthy(api_url))
     return api_url
+
+
+def _is_healthy(api_url: str) -> bool:
+    try:
+        return requests.get(f"{api_url}/health", timeout=TIMEOUT_SECONDS).ok
+    except requests.ConnectionError:
+        return False

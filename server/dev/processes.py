@@ -32,11 +32,14 @@ def build_beat_command(schedule_path: Path) -> list[str]:
 
 @contextmanager
 def run_process(
-    command: list[str], environment: Mapping[str, str], stderr: IO[str] | None = None
+    command: list[str],
+    environment: Mapping[str, str],
+    stderr: IO[str] | None = None,
+    working_directory: Path = SERVER_DIRECTORY,
 ) -> Iterator[subprocess.Popen[bytes]]:
     """Start `command` with `environment` added to this process's, and stop it afterwards."""
     process = subprocess.Popen(
-        command, cwd=SERVER_DIRECTORY, env={**os.environ, **environment}, stderr=stderr
+        command, cwd=working_directory, env={**os.environ, **environment}, stderr=stderr
     )
     try:
         yield process

@@ -43,3 +43,13 @@ class RedisServer:
             yield
         finally:
             self._process.send_signal(signal.SIGCONT)
+
+
+@contextmanager
+def run_redis(data_directory: Path) -> Iterator[RedisServer]:
+    server = RedisServer(data_directory)
+    server.start()
+    try:
+        yield server
+    finally:
+        server.kill()

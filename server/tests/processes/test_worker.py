@@ -9,7 +9,7 @@ from sqlalchemy import select
 
 from dev.backdating import backdate_request
 from dev.polling import wait_until
-from dev.redis_server import RedisServer
+from dev.redis_server import RedisServer, run_redis
 from tests.support.api_client import pluck
 from tests.support.server_processes import count_subscribers, run_api, run_worker
 from twoyes.purchase_requests.models import RequestEvent
@@ -48,10 +48,8 @@ def wait_for_task_runs(celery, task_name, run_count):
 
 @pytest.fixture(scope="module")
 def redis_server(tmp_path_factory):
-    server = RedisServer(tmp_path_factory.mktemp("redis"))
-    server.start()
-    yield server
-    server.kill()
+    with run_redis(tmp_path_factory.mktemp("redis")) as server:
+        yield server
 
 
 @pytest.fixture(scope="module")
