@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { createThemedStyles } from '../libs/theme/createThemedStyles';
 import type { IconName } from '../libs/theme/icons';
 import { radii, spacing } from '../libs/theme/metrics';
+import { NO_BREAK_SPACE } from '../libs/utils/text';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -35,7 +36,12 @@ export function Banner({
           <AppText variant="subheadStrong" color={color}>{`${title} `}</AppText>
         )}
         {message}
-        {action && <AppText variant="subheadStrong" color="link">{` ${action.label}`}</AppText>}
+        {action && (
+          <AppText
+            variant="subheadStrong"
+            color="link"
+          >{` ${action.label.replaceAll(' ', NO_BREAK_SPACE)}`}</AppText>
+        )}
       </AppText>
     </View>
   );

@@ -75,9 +75,9 @@ const useStyles = createThemedStyles(colors => ({
     flexDirection: 'row',
     gap: 6,
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
   },
   selected: { backgroundColor: colors.primary },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.screen },
-  rowContent: { gap: spacing.sm, paddingHorizontal: spacing.screen },
+  rowContent: { gap: 6, paddingHorizontal: spacing.screen },
 }));

@@ -1,9 +1,10 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useIsShortWindow } from '../libs/hooks/useIsShortWindow';
 import { createThemedStyles } from '../libs/theme/createThemedStyles';
 import type { IconName } from '../libs/theme/icons';
-import { radii, spacing } from '../libs/theme/metrics';
+import { radii, sizes, spacing } from '../libs/theme/metrics';
 import { AppText } from './AppText';
 import { EqualColumns } from './EqualColumns';
 import { Icon } from './Icon';
@@ -42,6 +43,7 @@ export function ChoiceTile({
   onPress,
 }: ChoiceTileProps): ReactElement {
   const styles = useStyles();
+  const isShortWindow = useIsShortWindow();
   return (
     <Touchable
       role="radio"
@@ -51,7 +53,7 @@ export function ChoiceTile({
       onPress={() => onPress()}
       style={[styles.tile, isSelected && styles.selected]}
     >
-      <Icon name={icon} size={22} color={isSelected ? 'pending' : 'text'} />
+      {!isShortWindow && <Icon name={icon} size={22} color={isSelected ? 'pending' : 'text'} />}
       <AppText variant="subheadStrong" isCentered>
         {label}
       </AppText>
@@ -72,8 +74,13 @@ const useStyles = createThemedStyles(colors => ({
     borderWidth: 1,
     flexGrow: 1,
     gap: 2,
+    minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.xs,
     paddingVertical: 10,
   },
-  selected: { backgroundColor: colors.pendingTint, borderColor: colors.accent },
+  selected: {
+    backgroundColor: colors.pendingTint,
+    borderColor: colors.accent,
+    boxShadow: `inset 0 0 0 1px ${colors.accent}`,
+  },
 }));

@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import { useContext, useRef, type ReactElement, type Ref } from 'react';
 import { View, type TextInput, type TextInputProps } from 'react-native';
 import { CodeField } from 'react-native-confirmation-code-field';
 
@@ -7,6 +7,7 @@ import { radii, spacing } from '../libs/theme/metrics';
 import { useTheme } from '../libs/theme/useTheme';
 import { CODE_LENGTH } from '../libs/utils/codes';
 import { AppText } from './AppText';
+import { FocusedFieldContext } from './FormScrollView';
 import { InlineError } from './InlineError';
 
 // The library's default, one character per cell, would cut a pasted "012 345" or invitation.
@@ -28,6 +29,8 @@ export function CodeInput({
 }: CodeInputProps): ReactElement {
   const styles = useStyles();
   const { colorScheme } = useTheme();
+  const setFocusedField = useContext(FocusedFieldContext);
+  const fieldRef = useRef<View>(null);
 
   // A paste or autofill appends to `value`. If it is a whole code, it replaces `value` instead.
   function handleChangeText(text: string): void {
@@ -36,7 +39,7 @@ export function CodeInput({
   }
 
   return (
-    <View style={styles.gap}>
+    <View ref={fieldRef} collapsable={false} style={styles.gap}>
       <CodeField
         {...inputProps}
         value={value}
@@ -46,6 +49,8 @@ export function CodeInput({
         maxLength={MAX_PASTE_LENGTH}
         // The paste menu opens only from a visible caret.
         caretHidden={value !== ''}
+        onBlur={() => setFocusedField?.(null)}
+        onFocus={() => setFocusedField?.(fieldRef.current)}
         rootStyle={styles.gap}
         renderCell={({ index, symbol, isFocused }) => (
           <View

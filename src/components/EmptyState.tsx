@@ -35,9 +35,9 @@ const styles = StyleSheet.create({
   container: {
     alignItems: 'center',
     flexGrow: 1,
-    gap: spacing.screen,
+    gap: spacing.lg,
     justifyContent: 'center',
-    paddingVertical: spacing.lg,
+    paddingVertical: spacing.sm,
   },
   text: { gap: spacing.sm, maxWidth: 290, width: '100%' },
   action: { maxWidth: '100%', minWidth: 220 },

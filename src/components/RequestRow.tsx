@@ -50,7 +50,7 @@ export function RequestRow({
         </View>
         <View style={styles.line}>
           <StatusChip status={status} label={statusText} />
-          <AppText variant="footnote" color="textSecondary">
+          <AppText variant="footnote" color="textSecondary" style={styles.date}>
             {dateText}
           </AppText>
         </View>
@@ -87,5 +87,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     rowGap: 2,
   },
+  date: { marginLeft: 'auto' },
   title: { flexBasis: 72, flexGrow: 1, flexShrink: 1 },
 });

@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { spacing } from '../libs/theme/metrics';
+import { FormScrollView } from './FormScrollView';
 import { useBottomPadding } from './KeyboardAvoider';
 import { PullToRefresh } from './PullToRefresh';
 
@@ -13,14 +14,12 @@ interface ScreenBodyProps extends PropsWithChildren {
 export function ScreenBody({ onRefresh, children }: ScreenBodyProps): ReactElement {
   const paddingBottom = useBottomPadding();
   return (
-    <ScrollView
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
+    <FormScrollView
       refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
       contentContainerStyle={[styles.content, { paddingBottom }]}
     >
       {children}
-    </ScrollView>
+    </FormScrollView>
   );
 }
 

@@ -12,7 +12,7 @@ interface ScreenIntroProps extends PropsWithChildren {
 /** A large title, with `children` as the explanation below it. */
 export function ScreenIntro({ title, isCentered, children }: ScreenIntroProps): ReactElement {
   return (
-    <View style={styles.intro}>
+    <View style={[styles.intro, isCentered && styles.centered]}>
       <AppText role="heading" variant="title" isCentered={isCentered}>
         {title}
       </AppText>
@@ -25,4 +25,5 @@ export function ScreenIntro({ title, isCentered, children }: ScreenIntroProps): 
 
 const styles = StyleSheet.create({
   intro: { gap: spacing.sm, marginBottom: spacing.md, marginTop: spacing.xs },
+  centered: { alignSelf: 'center', maxWidth: 324, width: '100%' },
 });

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useIsShortWindow } from '../libs/hooks/useIsShortWindow';
 import { createThemedStyles } from '../libs/theme/createThemedStyles';
 import type { IconName } from '../libs/theme/icons';
-import { SHORT_WINDOW_HEIGHT } from '../libs/theme/metrics';
+import { spacing } from '../libs/theme/metrics';
 import { Icon } from './Icon';
 
 export type BubbleIcons = readonly [partnerIcon: IconName, viewerIcon: IconName];
@@ -11,7 +12,7 @@ export type BubbleIcons = readonly [partnerIcon: IconName, viewerIcon: IconName]
 /** The illustration of empty states: one speech bubble for each partner. */
 export function SpeechBubbles({ icons }: { icons: BubbleIcons }): ReactElement {
   const styles = useStyles();
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   const [partnerIcon, viewerIcon] = icons;
   return (
     <View aria-hidden style={[styles.canvas, isShortWindow && styles.smallCanvas]}>
@@ -26,8 +27,8 @@ export function SpeechBubbles({ icons }: { icons: BubbleIcons }): ReactElement {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  canvas: { alignSelf: 'center', height: 156, width: 204 },
-  smallCanvas: { marginVertical: -26, transform: [{ scale: 2 / 3 }] },
+  canvas: { alignSelf: 'center', height: 156, marginVertical: spacing.sm, width: 204 },
+  smallCanvas: { marginVertical: -spacing.xl, transform: [{ scale: 2 / 3 }] },
   bubble: {
     alignItems: 'center',
     borderRadius: 44,

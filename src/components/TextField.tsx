@@ -1,4 +1,5 @@
 import {
+  useContext,
   useImperativeHandle,
   useRef,
   useState,
@@ -14,6 +15,7 @@ import { radii, spacing } from '../libs/theme/metrics';
 import { countCharacters } from '../libs/utils/text';
 import { AppText } from './AppText';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
+import { FocusedFieldContext } from './FormScrollView';
 import { InlineError } from './InlineError';
 
 type OmittedInputProps = 'aria-label' | 'maxLength' | 'onBlur' | 'onFocus' | 'ref' | 'style';
@@ -41,6 +43,8 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const setFocusedField = useContext(FocusedFieldContext);
+  const fieldRef = useRef<View>(null);
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const hasError = Boolean(errorMessage);
@@ -49,13 +53,19 @@ export function TextField({
   const focusInput = (): void => inputRef.current?.focus();
   useImperativeHandle(ref, () => ({ focus: focusInput }));
 
+  function handleFocus(): void {
+    setIsFocused(true);
+    setFocusedField?.(fieldRef.current);
+  }
+
   function handleBlur(): void {
     setIsFocused(false);
+    setFocusedField?.(null);
     onBlur?.();
   }
 
   return (
-    <View style={styles.field}>
+    <View ref={fieldRef} collapsable={false} style={styles.field}>
       <View style={[styles.frame, isFocused && styles.focused, hasError && styles.invalid]}>
         <Pressable accessible={false} tabIndex={-1} onPress={focusInput} style={styles.content}>
           <View aria-hidden style={styles.labelRow}>
@@ -77,7 +87,7 @@ export function TextField({
             ref={inputRef}
             aria-label={label}
             onBlur={handleBlur}
-            onFocus={() => setIsFocused(true)}
+            onFocus={handleFocus}
             style={inputProps.multiline ? styles.multilineInput : styles.input}
           />
         </Pressable>

@@ -20,7 +20,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const styles = useStyles();
   const answerCount = useAnswerCount();
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      role="tablist"
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.xs) }]}
+    >
       {tabs.map((tab, index) => (
         <TabButton
           key={tab.name}

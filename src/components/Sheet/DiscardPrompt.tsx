@@ -19,9 +19,14 @@ export function DiscardPrompt({ onDiscard, onKeepEditing }: DiscardPromptProps):
       <AppText role="alert" variant="bodyStrong" isCentered>
         {t('discardPrompt.question')}
       </AppText>
-      <EqualColumns minColumnWidth={145}>
-        <Button label={t('discardPrompt.discard')} variant="outline" onPress={onDiscard} />
-        <Button label={t('discardPrompt.keep')} onPress={onKeepEditing} />
+      <EqualColumns minColumnWidth={120}>
+        <Button
+          label={t('discardPrompt.discard')}
+          variant="outline"
+          isCompact
+          onPress={onDiscard}
+        />
+        <Button label={t('discardPrompt.keep')} isCompact onPress={onKeepEditing} />
       </EqualColumns>
     </>
   );

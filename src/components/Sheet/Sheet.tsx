@@ -1,6 +1,6 @@
 import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import { createThemedStyles } from '../../libs/theme/createThemedStyles';
 import { radii, spacing } from '../../libs/theme/metrics';
 import { AppText } from '../AppText';
 import { Footer } from '../Footer';
+import { FormScrollView } from '../FormScrollView';
 import { IconButton } from '../IconButton';
 import { KeyboardAvoider, useBottomPadding } from '../KeyboardAvoider';
 import { DiscardPrompt } from './DiscardPrompt';
@@ -89,10 +90,8 @@ export function Sheet({
               onPress={requestClose}
             />
           </View>
-          <ScrollView
-            tabIndex={0}
+          <FormScrollView
             alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
             style={styles.body}
             contentContainerStyle={[styles.content, !actions && { paddingBottom }]}
           >
@@ -102,7 +101,7 @@ export function Sheet({
               </AppText>
             )}
             {children}
-          </ScrollView>
+          </FormScrollView>
           {Boolean(actions) && <Footer>{actions}</Footer>}
         </Animated.View>
       </KeyboardAvoider>
@@ -130,7 +129,7 @@ const useStyles = createThemedStyles(colors => ({
     width: 36,
   },
   title: { marginRight: spacing.xxl },
-  closeButton: { position: 'absolute', right: spacing.sm, top: spacing.lg, zIndex: 1 },
+  closeButton: { position: 'absolute', right: spacing.sm, top: spacing.screen, zIndex: 1 },
   body: { flexGrow: 0 },
   content: {
     gap: spacing.md,

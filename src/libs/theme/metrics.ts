@@ -16,6 +16,3 @@ export function getTileRadius(size: number): number {
 }
 
 export const ANIMATION_DURATION_MS = 200;
-
-/** Below this window height, pictures shrink so that a screen's main action stays in view. */
-export const SHORT_WINDOW_HEIGHT = 700;

@@ -1,3 +1,5 @@
+export const NO_BREAK_SPACE = '\u00a0';
+
 /** Counts as the server does: Unicode code points after trimming, not UTF-16 code units. */
 export function countCharacters(text: string): number {
   return Array.from(text.trim()).length;

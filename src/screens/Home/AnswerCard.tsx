@@ -9,15 +9,19 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CategoryArt } from '../../components/CategoryArt';
 import { EqualColumns } from '../../components/EqualColumns';
+import { SkeletonBlock } from '../../components/Skeleton';
 import { Touchable } from '../../components/Touchable';
 import { useAmountFormat } from '../../libs/hooks/useAmountFormat';
 import { useDateFormatters } from '../../libs/hooks/useDateFormatters';
 import { useNow } from '../../libs/hooks/useNow';
 import { usePartnerName } from '../../libs/hooks/usePartnerName';
 import { usePhotoUri } from '../../libs/queries/photos';
-import { spacing } from '../../libs/theme/metrics';
+import { radii, sizes, spacing } from '../../libs/theme/metrics';
 import { formatAmount } from '../../libs/utils/formatAmount';
 import type { PurchaseRequest } from '../../types/api.generated';
+
+const ART_HEIGHT = 112;
+const PHOTO_HEIGHT = 168;
 
 /** A request that the viewer can answer. */
 export function AnswerCard({ request }: { request: PurchaseRequest }): ReactElement {
@@ -40,7 +44,7 @@ export function AnswerCard({ request }: { request: PurchaseRequest }): ReactElem
         <CategoryArt
           categoryKey={request.categoryKey}
           photoUri={photoUri}
-          height={request.hasPhoto ? 168 : 112}
+          height={request.hasPhoto ? PHOTO_HEIGHT : ART_HEIGHT}
         />
         <View style={styles.text}>
           <View style={styles.row}>
@@ -84,10 +88,25 @@ export function AnswerCard({ request }: { request: PurchaseRequest }): ReactElem
   );
 }
 
+/** The shape of an `AnswerCard`, for use inside `Skeleton`. */
+export function AnswerCardSkeleton(): ReactElement {
+  return (
+    <Card>
+      <SkeletonBlock height={ART_HEIGHT} borderRadius={0} />
+      <View style={styles.skeletonContent}>
+        <SkeletonBlock height={14} width="35%" />
+        <SkeletonBlock height={20} width="70%" />
+        <SkeletonBlock height={sizes.touchTarget} borderRadius={radii.pill} />
+      </View>
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
   card: { marginBottom: spacing.md },
   text: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   row: { alignItems: 'center', columnGap: spacing.sm, flexDirection: 'row', flexWrap: 'wrap' },
   wideText: { flexBasis: 110, flexGrow: 1, flexShrink: 1 },
+  skeletonContent: { gap: spacing.lg, padding: spacing.lg },
   actions: { paddingBottom: spacing.lg, paddingHorizontal: spacing.lg },
 });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
@@ -12,13 +12,14 @@ import { ScreenBody } from '../../components/ScreenBody';
 import { ScreenIntro } from '../../components/ScreenIntro';
 import { useCouple } from '../../libs/hooks/useCouple';
 import { useErrorToast } from '../../libs/hooks/useErrorToast';
+import { useIsShortWindow } from '../../libs/hooks/useIsShortWindow';
 import { useNow } from '../../libs/hooks/useNow';
 import { useRefresh } from '../../libs/hooks/useRefresh';
 import { useServices } from '../../libs/hooks/useServices';
 import { useRenewInvite } from '../../libs/queries/couples';
 import { useMe } from '../../libs/queries/me';
 import { createThemedStyles } from '../../libs/theme/createThemedStyles';
-import { radii, SHORT_WINDOW_HEIGHT, spacing } from '../../libs/theme/metrics';
+import { radii, spacing } from '../../libs/theme/metrics';
 import { getInviteLink } from '../../libs/utils/codes';
 import { InviteTicket } from './InviteTicket';
 
@@ -33,7 +34,7 @@ export function InvitePartner(): ReactElement {
   const refresh = useRefresh(useMe());
   const { invite } = useCouple().couple;
   const renewInvite = useRenewInvite();
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   const nowMs = useNow();
   // The server deletes an invite some time after it expires.
   const remainingMs = invite ? Date.parse(invite.expiresAt) - nowMs : 0;

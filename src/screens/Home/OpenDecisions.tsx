@@ -17,6 +17,7 @@ import { useOpenRequests } from '../../libs/queries/requests';
 import { useRules } from '../../libs/queries/rules';
 import { createThemedStyles } from '../../libs/theme/createThemedStyles';
 import { radii, sizes, spacing } from '../../libs/theme/metrics';
+import { AnswerCardSkeleton } from './AnswerCard';
 import { buildHomeItems } from './buildHomeItems';
 import { HomeListItem } from './HomeListItem';
 import { HomeNotices } from './HomeNotices';
@@ -46,7 +47,7 @@ export function OpenDecisions(): ReactElement {
   ) : (
     <QueryFallback error={requests.error} onRetry={refresh}>
       <SkeletonBlock height={24} width="50%" />
-      <SkeletonBlock height={260} borderRadius={radii.card} />
+      <AnswerCardSkeleton />
       <RequestRowSkeleton />
       <RequestRowSkeleton />
     </QueryFallback>

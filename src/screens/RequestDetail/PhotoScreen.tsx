@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { usePhotoUri } from '../../libs/queries/photos';
 import { ColorSchemeContext } from '../../libs/theme/useTheme';
 import type { ScreenProps } from '../../navigation/types';
+import { PinchToZoom } from './PinchToZoom';
 
 export function PhotoScreen({ navigation, route }: ScreenProps<'Photo'>): ReactElement {
   const { request } = route.params;
@@ -18,14 +19,16 @@ export function PhotoScreen({ navigation, route }: ScreenProps<'Photo'>): ReactE
     <ColorSchemeContext value="dark">
       <Screen header={<Header title={request.title} onClose={navigation.goBack} />}>
         {uri !== null && (
-          <Image
-            accessible
-            accessibilityIgnoresInvertColors
-            aria-label={t('photoLabel', { title: request.title })}
-            resizeMode="contain"
-            source={{ uri }}
-            style={[styles.photo, { marginBottom }]}
-          />
+          <PinchToZoom>
+            <Image
+              accessible
+              accessibilityIgnoresInvertColors
+              aria-label={t('photoLabel', { title: request.title })}
+              resizeMode="contain"
+              source={{ uri }}
+              style={[styles.photo, { marginBottom }]}
+            />
+          </PinchToZoom>
         )}
       </Screen>
     </ColorSchemeContext>

@@ -69,8 +69,7 @@ const useStyles = createThemedStyles(colors => ({
     borderBottomLeftRadius: 6,
     borderRadius: radii.card,
     flexShrink: 1,
-    paddingHorizontal: 14,
-    paddingVertical: spacing.md,
+    padding: spacing.md,
   },
   link: {
     alignItems: 'center',
@@ -80,8 +79,7 @@ const useStyles = createThemedStyles(colors => ({
     flexDirection: 'row',
     gap: spacing.md,
     minHeight: sizes.touchTarget,
-    paddingHorizontal: 14,
-    paddingVertical: spacing.md,
+    padding: spacing.md,
   },
   hostname: { flex: 1 },
 }));

@@ -8,6 +8,7 @@ import { Avatar } from '../../components/Avatar';
 import { useAnnouncement } from '../../libs/hooks/useAnnouncement';
 import { useCouple } from '../../libs/hooks/useCouple';
 import { useDateFormatters } from '../../libs/hooks/useDateFormatters';
+import { useIsShortWindow } from '../../libs/hooks/useIsShortWindow';
 import { usePartnerName } from '../../libs/hooks/usePartnerName';
 import { spacing } from '../../libs/theme/metrics';
 import type { RuleChange } from '../../types/api.generated';
@@ -20,6 +21,7 @@ export function RuleChangeSummary({ ruleChange }: { ruleChange: RuleChange }): R
   const { viewer } = useCouple(ruleChange.coupleId);
   const name = usePartnerName(ruleChange.coupleId);
   const { formatDayAndTime } = useDateFormatters();
+  const isShortWindow = useIsShortWindow();
   const isProposer = ruleChange.proposerId === viewer.id;
   const isAgreement = kind === 'agreement_add' || kind === 'agreement_remove';
 
@@ -34,7 +36,9 @@ export function RuleChangeSummary({ ruleChange }: { ruleChange: RuleChange }): R
   return (
     <View style={styles.summary}>
       <View style={styles.headline}>
-        <Avatar name={isProposer ? viewer.displayName : name} isViewer={isProposer} size={64} />
+        {!isShortWindow && (
+          <Avatar name={isProposer ? viewer.displayName : name} isViewer={isProposer} size={64} />
+        )}
         <AppText role="heading" variant="title" isCentered style={styles.title}>
           {isProposer ? t('change.viewerProposed', { proposal }) : partnerHeadline}
         </AppText>

@@ -53,5 +53,5 @@ const useStyles = createThemedStyles(colors => ({
     flexWrap: 'wrap',
     paddingVertical: spacing.sm,
   },
-  name: { flexGrow: 1, flexShrink: 1 },
+  name: { flexGrow: 1, maxWidth: '100%' },
 }));

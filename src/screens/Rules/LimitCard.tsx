@@ -28,7 +28,7 @@ export function LimitCard({ rules }: { rules: Rules }): ReactElement {
     <Card>
       <View style={styles.content}>
         <View style={styles.row}>
-          <View style={styles.wideColumn}>
+          <View style={hasLimit ? styles.amountColumn : styles.wideColumn}>
             <AppText variant="footnote" color="textSecondary">
               {t('label')}
             </AppText>
@@ -75,8 +75,8 @@ function PendingLimit({ ruleChange }: { ruleChange: LimitChange }): ReactElement
       <AppText variant="subheadStrong" color="pending" style={styles.wideColumn}>
         {text}
       </AppText>
-      <View style={styles.row}>
-        <AppText variant="footnoteStrong" color="pending">
+      <View style={styles.status}>
+        <AppText variant="footnoteStrong" color="pending" style={styles.statusLabel}>
           {statusLabel}
         </AppText>
         <Icon name="chevron-forward" size={16} color="pending" />
@@ -90,11 +90,13 @@ const useStyles = createThemedStyles(colors => ({
   row: {
     alignItems: 'center',
     flexDirection: 'row',
-    flexShrink: 1,
     flexWrap: 'wrap',
     gap: spacing.xs,
   },
   wideColumn: { flexBasis: 140, flexGrow: 1 },
+  amountColumn: { flexGrow: 1, maxWidth: '100%' },
+  status: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs, maxWidth: '100%' },
+  statusLabel: { flexShrink: 1 },
   pending: {
     backgroundColor: colors.pendingTint,
     paddingHorizontal: spacing.lg,

@@ -21,7 +21,7 @@ export function ProfilePanel({ user, onEdit }: ProfilePanelProps): ReactElement 
       <Avatar name={user.displayName ?? user.email} isViewer size={52} />
       <View style={styles.identity}>
         <AppText variant="headline">{user.displayName ?? t('profile.unnamed')}</AppText>
-        <AppText variant="subhead" color="textSecondary">
+        <AppText variant="footnote" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
           {user.email}
         </AppText>
       </View>
@@ -31,6 +31,11 @@ export function ProfilePanel({ user, onEdit }: ProfilePanelProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  panel: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
+  panel: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
   identity: { flex: 1 },
 });

@@ -1,21 +1,22 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 
 import { AppText } from '../../components/AppText';
 import { CategoryArt } from '../../components/CategoryArt';
 import { Icon } from '../../components/Icon';
+import { useIsShortWindow } from '../../libs/hooks/useIsShortWindow';
 import { palettes } from '../../libs/theme/colors';
-import { radii, SHORT_WINDOW_HEIGHT, spacing } from '../../libs/theme/metrics';
+import { radii, spacing } from '../../libs/theme/metrics';
 import { ColorSchemeContext } from '../../libs/theme/useTheme';
 
 /** A request and its answer, in the light scheme, in front of two overlapping rings. */
 export function WelcomeIllustration(): ReactElement {
   const { t } = useTranslation('onboarding', { keyPrefix: 'welcome.illustration' });
   const marginTop = useSafeAreaInsets().top;
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   return (
     <View aria-hidden style={[styles.container, { marginTop }]}>
       <View style={[styles.drawing, isShortWindow && styles.smallDrawing]}>

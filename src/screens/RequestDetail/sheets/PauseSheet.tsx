@@ -10,6 +10,7 @@ import { createTextSchema } from '../../../libs/forms/fieldSchemas';
 import { useDateFormatters } from '../../../libs/hooks/useDateFormatters';
 import { useNow } from '../../../libs/hooks/useNow';
 import { maxLengths } from '../../../libs/utils/fieldLimits';
+import { NO_BREAK_SPACE } from '../../../libs/utils/text';
 import type { ScreenProps } from '../../../navigation/types';
 import { formatPauseDuration } from '../formatPauseDuration';
 import { NoteField } from './NoteField';
@@ -34,6 +35,12 @@ export function PauseSheet({ navigation, route }: ScreenProps<'Pause'>): ReactEl
     route.params.request,
     'pause',
   );
+
+  function formatEnd(hours: number): string {
+    // The tile is narrow, and "AM" must not wrap away from its time.
+    const time = formatDeadline(addHours(nowMs, hours)).replace(/(\d) /, `$1${NO_BREAK_SPACE}`);
+    return t('until', { time });
+  }
 
   function confirmPause(): void {
     queueTransition(
@@ -65,7 +72,7 @@ export function PauseSheet({ navigation, route }: ScreenProps<'Pause'>): ReactEl
             key={hours}
             icon={icon}
             label={formatPauseDuration(hours)}
-            description={t('until', { time: formatDeadline(addHours(nowMs, hours)) })}
+            description={formatEnd(hours)}
             isSelected={hours === durationHours}
             onPress={() => setDurationHours(hours)}
           />
