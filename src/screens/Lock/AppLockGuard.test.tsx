@@ -1,0 +1,76 @@
+import { screen } from '@testing-library/react-native';
+
+import { startFakeClock } from '../../../test/clock';
+import { buildPushMessage } from '../../../test/factories';
+import { renderApp } from '../../../test/renderApp';
+
+beforeEach(startFakeClock);
+
+it('shows the app after a successful prompt at a cold start', async () => {
+  await renderApp({ isAppLockEnabled: true });
+
+  expect(screen.getByRole('heading', { name: 'Home' })).toBeOnTheScreen();
+});
+
+it('shows only the lock screen after a failed prompt and two resumes', async () => {
+  const { device } = await renderApp({
+    isAppLockEnabled: true,
+    device: { authenticationResult: 'failed' },
+  });
+
+  await device.setAppStatus('background');
+  await device.setAppStatus('active');
+  await device.setAppStatus('background');
+  await device.setAppStatus('active');
+
+  expect(screen.getByRole('heading')).toHaveTextContent('Twoyes is locked');
+});
+
+it('shows only the lock screen in the background', async () => {
+  const { device } = await renderApp({ isAppLockEnabled: true });
+
+  await device.setAppStatus('background');
+
+  expect(screen.getByRole('heading')).toHaveTextContent('Twoyes is locked');
+});
+
+it('shows no text in the app switcher', async () => {
+  const { device } = await renderApp({ isAppLockEnabled: true });
+
+  await device.setAppStatus('inactive');
+
+  expect(screen.queryAllByText(/./)).toHaveLength(0);
+});
+
+it('keeps the app visible in the app switcher when the lock is off', async () => {
+  const { device } = await renderApp();
+
+  await device.setAppStatus('inactive');
+
+  expect(screen.getByRole('heading', { name: 'Home' })).toBeOnTheScreen();
+});
+
+it('renders no toast for a notification while locked', async () => {
+  const { device } = await renderApp({
+    isAppLockEnabled: true,
+    device: { authenticationResult: 'cancelled' },
+  });
+
+  await device.receivePush(buildPushMessage());
+
+  expect(
+    screen.queryByText('Sam answered your request.', { includeHiddenElements: true }),
+  ).not.toBeOnTheScreen();
+});
+
+it('keeps typed text while the app is locked', async () => {
+  const { device, user } = await renderApp({ isAppLockEnabled: true });
+  await user.press(screen.getByRole('button', { name: 'Settings' }));
+  await user.press(screen.getByRole('button', { name: 'Edit your name' }));
+  await user.paste(screen.getByLabelText('Your name'), 'Alexandra');
+  await device.setAppStatus('background');
+
+  await device.setAppStatus('active');
+
+  expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Alexandra');
+});
