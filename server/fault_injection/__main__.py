@@ -6,11 +6,12 @@ import signal
 import sys
 import time
 from collections import Counter
-from concurrent.futures import FIRST_EXCEPTION, Future, ThreadPoolExecutor, wait
+from concurrent.futures import Future, ThreadPoolExecutor, wait
 from tempfile import NamedTemporaryFile
 from threading import Event
 from typing import NoReturn
 
+from dev.polling import POLL_INTERVAL_SECONDS
 from fault_injection.client import RetryingClient
 from fault_injection.deployment import Deployment, run_deployment
 from fault_injection.faults import FAULTS
@@ -25,13 +26,13 @@ from fault_injection.verification import (
 from fault_injection.workload import WRITES_PER_REQUEST, CoupleWorkload
 
 COUPLE_COUNT = 16
-FAULT_INTERVAL_SECONDS = 2
+WRITES_BETWEEN_FAULTS = 200
 
 
 def parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(prog="python -m fault_injection", description=__doc__)
     parser.add_argument("--write-count", type=int, default=10_000, help="default: %(default)s")
-    parser.add_argument("--timeout-seconds", type=int, default=900, help="default: %(default)s")
+    parser.add_argument("--timeout-seconds", type=int, default=1200, help="default: %(default)s")
     return parser.parse_args()
 
 
@@ -40,13 +41,18 @@ def exit_on_signal(signal_number: int, _frame: object) -> NoReturn:
     sys.exit("FAILED: timed out" if signal_number == signal.SIGALRM else "FAILED: terminated")
 
 
-def inject_faults(deployment: Deployment, futures: list[Future[None]]) -> None:
-    """Inject each of FAULTS once, and raise the exception of any workload that fails."""
-    for inject_fault in FAULTS:
-        finished_futures, _ = wait(futures, FAULT_INTERVAL_SECONDS, FIRST_EXCEPTION)
+def count_acknowledged_writes(workloads: list[CoupleWorkload]) -> int:
+    return sum(workload.acknowledged_count for workload in workloads)
+
+
+def wait_for_next_fault(workloads: list[CoupleWorkload], futures: list[Future[None]]) -> None:
+    """Wait for WRITES_BETWEEN_FAULTS or the last write. Raises if a workload has failed."""
+    target_count = count_acknowledged_writes(workloads) + WRITES_BETWEEN_FAULTS
+    running_futures = set(futures)
+    while running_futures and count_acknowledged_writes(workloads) < target_count:
+        finished_futures, running_futures = wait(running_futures, POLL_INTERVAL_SECONDS)
         for future in finished_futures:
             future.result()
-        inject_fault(deployment)
 
 
 def run_workloads(deployment: Deployment, write_count: int) -> list[CoupleWorkload]:
@@ -63,9 +69,11 @@ def run_workloads(deployment: Deployment, write_count: int) -> list[CoupleWorklo
         try:
             round_count = 0
             while not all(future.done() for future in futures):
-                inject_faults(deployment, futures)
+                for inject_fault in FAULTS:
+                    wait_for_next_fault(workloads, futures)
+                    inject_fault(deployment)
                 round_count += 1
-                acknowledged_count = sum(workload.acknowledged_count for workload in workloads)
+                acknowledged_count = count_acknowledged_writes(workloads)
                 print(f"Round {round_count}: {acknowledged_count} writes acknowledged")
         finally:
             stop_event.set()
@@ -94,7 +102,7 @@ def verify_delivery(deployment: Deployment, workloads: list[CoupleWorkload]) -> 
     """Require an email for every notification. A worker killed after sending repeats an email."""
     while count_undelivered_notifications(deployment.app):
         time.sleep(1)
-    expected_count = sum(workload.acknowledged_count for workload in workloads)
+    expected_count = count_acknowledged_writes(workloads)
     emailed_count = count_emailed_notifications(deployment.mail_catcher)
     print(f"Emailed notifications: {emailed_count}")
     if emailed_count < expected_count:

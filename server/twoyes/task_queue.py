@@ -1,5 +1,6 @@
 """The Celery application: broker options, task names and the beat schedule."""
 
+import time
 from datetime import timedelta
 from enum import StrEnum
 from typing import Any
@@ -9,6 +10,10 @@ from flask import Flask, current_app
 
 from twoyes.config import Settings
 from twoyes.transactions import PUBLISH_TIMEOUT_SECONDS, publish_after_commit
+
+BATCH_WINDOW_SECONDS = 0.1
+# Longer than the window, so that a worker whose clock is ahead does not start before it ends.
+TASK_DELAY_SECONDS = 0.15
 
 
 class TaskName(StrEnum):
@@ -48,6 +53,9 @@ def init_task_queue(app: Flask, settings: Settings) -> None:
             "socket_connect_timeout": PUBLISH_TIMEOUT_SECONDS,
             "socket_timeout": PUBLISH_TIMEOUT_SECONDS,
             "max_retries": 0,
+            # With it, a worker exits if Redis restarts while it holds prefetched messages. It only
+            # redelivers the messages of a dead worker, whose work the next periodic run does.
+            "ack_emulation": False,
         },
         # A write waits for a free connection, and each one is busy for a timeout when Redis hangs.
         broker_pool_limit=100,
@@ -57,6 +65,7 @@ def init_task_queue(app: Flask, settings: Settings) -> None:
         beat_schedule=_build_beat_schedule(),
     )
     app.extensions["celery"] = celery
+    app.extensions["batch_window_ends"] = {}
 
 
 def enqueue_task(task_name: TaskName) -> None:
@@ -65,8 +74,17 @@ def enqueue_task(task_name: TaskName) -> None:
     Tasks take no arguments. They read their work from PostgreSQL and also run periodically, so a
     lost message only delays that work.
     """
+    publish_after_commit(lambda: _send_task_once_per_window(task_name))
+
+
+def _send_task_once_per_window(task_name: TaskName) -> None:
+    """Send a delayed task, which also does the work of this process's next writes."""
     celery: Celery = current_app.extensions["celery"]
-    publish_after_commit(lambda: celery.send_task(task_name, ignore_result=True))
+    window_ends: dict[TaskName, float] = current_app.extensions["batch_window_ends"]
+    now = time.monotonic()
+    if now >= window_ends.get(task_name, now):
+        window_ends[task_name] = now + BATCH_WINDOW_SECONDS
+        celery.send_task(task_name, countdown=TASK_DELAY_SECONDS, ignore_result=True)
 
 
 def _build_beat_schedule() -> dict[str, dict[str, object]]:

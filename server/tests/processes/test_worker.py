@@ -5,7 +5,7 @@ from datetime import timedelta
 
 import pytest
 import requests
-from sqlalchemy import select
+from sqlalchemy import select, text
 
 from dev.backdating import backdate_request
 from dev.polling import wait_until
@@ -39,6 +39,11 @@ def inspect_worker(celery, command):
         )
     [result] = reply.values()
     return result
+
+
+def send_tasks(celery, task_name, count):
+    for _ in range(count):
+        celery.send_task(task_name)
 
 
 def wait_for_task_runs(celery, task_name, run_count):
@@ -85,8 +90,7 @@ def test_parallel_tasks_resume_an_expired_pause_once(app, celery, couple, databa
     with app.app_context():
         backdate_request(request["id"], timedelta(minutes=61))
 
-    celery.send_task(TaskName.RESUME_EXPIRED_PAUSES)
-    celery.send_task(TaskName.RESUME_EXPIRED_PAUSES)
+    send_tasks(celery, TaskName.RESUME_EXPIRED_PAUSES, count=2)
     wait_for_task_runs(celery, TaskName.RESUME_EXPIRED_PAUSES, run_count=2)
 
     event_types = database.scalars(select(RequestEvent.type).order_by(RequestEvent.position))
@@ -118,3 +122,18 @@ def test_periodic_task_pushes_a_write_after_redis_recovers(
     celery.send_task(TaskName.PUSH_PENDING_NOTIFICATIONS)
 
     assert responder_socket.receive_payload("push_message")["ruleChangeId"] == rule_change["id"]
+
+
+def test_worker_with_prefetched_tasks_reconnects_after_a_redis_restart(
+    redis_server, celery, database
+):
+    with database.engine.begin() as connection:
+        # Each task blocks on this lock, so the worker holds more messages than it can start.
+        connection.execute(text("LOCK TABLE notifications"))
+        send_tasks(celery, TaskName.PUSH_PENDING_NOTIFICATIONS, count=8)
+        wait_until(lambda: inspect_worker(celery, "reserved"))
+
+        redis_server.kill()
+        redis_server.start()
+
+        assert inspect_worker(celery, "ping") == {"ok": "pong"}
