@@ -11,7 +11,7 @@ from twoyes.extensions import db
 from twoyes.notifications.models import Notification
 from twoyes.purchase_requests.models import PurchaseRequest, RequestEvent
 
-# The kind of a row, followed by the values that tell it from the rows of other writes.
+# The kind of a row, followed by the values that distinguish it from the rows of other writes.
 RowKey = tuple[object, ...]
 
 

@@ -1,4 +1,4 @@
-"""One log line per HTTP request, and the request id that ties its other lines to it."""
+"""One log line per HTTP request, with a request id that its other lines share."""
 
 import logging
 import time

@@ -24,7 +24,7 @@ def publish_after_commit(publish: Callable[[], object]) -> None:
     """Call `publish` once the current transaction commits, and never if it rolls back.
 
     A failure is logged and does not fail the write. Periodic tasks and the app's refetch on
-    reconnect make up for a lost message.
+    reconnect compensate for a lost message.
     """
     db.session.info.setdefault(PENDING_KEY, []).append(publish)
 

@@ -56,7 +56,7 @@ def test_requests_stay_in_the_partners_history(couple, requester, responder):
     assert (request["title"], request["requesterId"]) == ("Armchair", requester.id)
 
 
-def test_table_search_finds_the_name_before_deletion(couple_with_data, database):
+def test_name_is_stored_in_three_tables_before_deletion(couple_with_data, database):
     assert find_tables_containing(database, "Alex") == ["users", "memberships", "notifications"]
 
 

@@ -109,7 +109,7 @@ def test_foreign_category_id_in_a_new_request_is_not_found(requester, foreign_id
     assert get_error(response) == (404, "not_found")
 
 
-def test_foreign_request_id_is_no_idempotency_key(requester, foreign_ids):
+def test_foreign_request_id_is_refused_as_an_idempotency_key(requester, foreign_ids):
     response = requester.create_request(id=foreign_ids["request_id"])
 
     assert get_error(response) == (409, "duplicate_id")

@@ -79,7 +79,7 @@ def responder_socket(api_url, responder, connect_socket):
     return connect_socket(api_url, responder.token)
 
 
-def test_worker_knows_exactly_the_scheduled_tasks(celery):
+def test_worker_registers_exactly_the_scheduled_tasks(celery):
     registered_names = inspect_worker(celery, "registered")
 
     assert set(registered_names) == set(pluck(celery.conf.beat_schedule.values(), "task"))

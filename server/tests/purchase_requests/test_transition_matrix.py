@@ -1,4 +1,4 @@
-"""Every combination of status, role and action, against a table kept apart from the server's."""
+"""Every combination of status, role and action, against a table independent of the server's."""
 
 from itertools import product
 

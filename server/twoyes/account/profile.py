@@ -30,7 +30,7 @@ def update_profile(user: User, body: UpdateMeBody) -> Me:
 
 
 def _rename_user(user: User, display_name: str) -> None:
-    """Rename the user in the current couple too. Past couples keep the name that they knew."""
+    """Rename the user in the current couple too. Past memberships keep the previous name."""
     couple = lock_current_couple(user)
     user.display_name = display_name
     if couple is not None:

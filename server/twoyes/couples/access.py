@@ -1,6 +1,6 @@
 """Finds the couples that a user may read, and locks them for writing.
 
-Every write to a couple's data holds the lock on the couple's row, so those writes run in turn.
+Every write to a couple's data holds the lock on the couple's row, which serializes those writes.
 """
 
 from collections.abc import Iterable, Sequence
@@ -66,7 +66,7 @@ def require_active_couple(couple: Couple) -> None:
 
 
 def resolve_couple_id(user: User, couple_id: UUID | None) -> UUID:
-    """Return `couple_id` if the user is or was a member. None stands for the current couple."""
+    """Return `couple_id` if the user is or was a member. None selects the current couple."""
     couple_id = couple_id or user.couple_id
     if couple_id is None:
         raise ConflictError(ErrorCode.COUPLE_NOT_ACTIVE, f"user {user.id} has no couple")

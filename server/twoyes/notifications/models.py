@@ -68,5 +68,5 @@ class Notification(Base):
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
     is_push_pending: Mapped[bool] = mapped_column(default=True)
-    # Null when no email is owed: after an acknowledgement or an email, and for an auto-approval.
+    # Null when no email is due: after an acknowledgement or an email, and for an auto-approval.
     email_due_at: Mapped[datetime | None]

@@ -1,4 +1,4 @@
-"""Records notifications, and what their recipient does with them."""
+"""Creates, lists, acknowledges and deletes notifications."""
 
 from collections.abc import Sequence
 from uuid import UUID

@@ -25,7 +25,7 @@ def encode_photo(upload: bytes) -> dict[PhotoSize, bytes]:
 
     The work runs on a native thread, where Pillow releases the GIL, so other greenlets continue.
     """
-    # gevent prints an exception that leaves a thread, so a refusal comes back as the result.
+    # gevent prints any exception that a thread raises, so this one is returned instead.
     encode = wrap_errors((UnprocessableError,), _encode_sizes)
     with _decoding_semaphore:
         result: dict[PhotoSize, bytes] | UnprocessableError
@@ -73,7 +73,7 @@ def _encode_jpeg(image: Image.Image) -> bytes:
     pixels = image.convert("RGBA")
     canvas.paste(pixels, mask=pixels)
 
-    # Without its colour profile, a phone's wide-gamut photo looks desaturated.
+    # Without its color profile, a phone's wide-gamut photo looks desaturated.
     icc_profile = image.info.get("icc_profile") if image.mode in ("RGB", "RGBA") else None
     output = BytesIO()
     canvas.save(output, "JPEG", quality=JPEG_QUALITY, icc_profile=icc_profile)

@@ -26,7 +26,7 @@ class Photo(Base):
     request_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("purchase_requests.id", ondelete="SET NULL"), unique=True
     )
-    # The SHA-256 of the uploaded bytes, which tells a retry from a second photo.
+    # The SHA-256 of the uploaded bytes, which distinguishes a retry from a second photo.
     upload_hash: Mapped[bytes]
     # Set while the files are being written, to protect them from the task until that time.
     upload_expires_at: Mapped[datetime | None]

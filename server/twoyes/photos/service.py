@@ -77,10 +77,10 @@ def delete_user_photos(user_id: UUID) -> None:
 
 def delete_detached_photos() -> None:
     """Remove the photos without a request. After a storage failure, the next run continues."""
-    is_upload_over = or_(
+    is_upload_inactive = or_(
         Photo.upload_expires_at.is_(None), Photo.upload_expires_at <= get_current_time()
     )
-    photos = db.session.scalars(select(Photo).where(Photo.request_id.is_(None), is_upload_over))
+    photos = db.session.scalars(select(Photo).where(Photo.request_id.is_(None), is_upload_inactive))
     for photo in photos.all():
         for size in PhotoSize:
             get_file_storage().delete(photo.get_storage_key(size))

@@ -1,4 +1,4 @@
-"""Ends pauses whose time is up. Reads and the periodic task share this code and its lock."""
+"""Resumes expired pauses. Reads and the periodic task share this code and its lock."""
 
 from datetime import datetime
 from uuid import UUID

@@ -1,4 +1,4 @@
-"""Who may do what to a request. Validation and `availableActions` both read TRANSITIONS."""
+"""The state machine of a request. Validation and `availableActions` both read TRANSITIONS."""
 
 from collections.abc import Set
 from dataclasses import dataclass

@@ -1,4 +1,4 @@
-"""Records what happened to a request, and tells the partners."""
+"""Appends a request's events, and adds the notifications about them."""
 
 from datetime import datetime
 
@@ -24,7 +24,7 @@ def notify_partners(
     notification_type: NotificationType,
     actor: User | None,
 ) -> None:
-    """Notify the actor's partner, or both partners when a pause ends, and update open screens."""
+    """Notify the actor's partner, or both partners when a pause ends, and emit the change."""
     if actor is None or notification_type is NotificationType.PAUSE_ENDED:
         recipient_ids = couple.member_ids
     else:

@@ -25,7 +25,7 @@ class RateLimit:
 def enforce_rate_limits(key: str, limits: Sequence[RateLimit]) -> None:
     """Raise RateLimitedError if one more attempt with `key` would exceed any of `limits`.
 
-    The key stays locked until the transaction ends, so parallel attempts are counted in turn.
+    The key stays locked until the transaction ends, which serializes parallel attempts.
     """
     key_hash = compute_keyed_hash(key)
     db.session.execute(select(func.pg_advisory_xact_lock(int.from_bytes(key_hash[:7]))))

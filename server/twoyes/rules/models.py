@@ -84,7 +84,7 @@ class RuleChange(Base):
     proposer_id: Mapped[UUID]
     kind: Mapped[RuleChangeKind]
     payload: Mapped[dict[str, RuleValue]] = mapped_column(JSONB)
-    # Equal for two changes of one kind that compete: an id, a folded text, or empty for the limit.
+    # Equal for two conflicting changes of one kind: an id, a folded text, or empty for the limit.
     target_key: Mapped[str]
     target_id: Mapped[UUID | None]
     label: Mapped[str | None]

@@ -1,4 +1,4 @@
-"""Checks each kind of proposal against the current rules, and works out what it would change.
+"""Validates each kind of proposal against the current rules, and computes its effect.
 
 A proposal is planned twice: when it is made, to store its values, and when it is confirmed, to
 apply it. So every check also holds for rules that changed in between.
@@ -22,7 +22,7 @@ MAX_CUSTOM_CATEGORIES = 30
 
 @dataclass(frozen=True, kw_only=True)
 class Plan:
-    """The values that a rule change stores, and the function that carries it out."""
+    """The values that a rule change stores, and the function that applies it."""
 
     target_key: str
     target_id: UUID | None = None
