@@ -16,6 +16,7 @@ type ListProps<Item> = Pick<
   | 'keyExtractor'
   | 'renderItem'
   | 'onEndReached'
+  | 'onStartReached'
   | 'ListEmptyComponent'
   | 'ListFooterComponent'
   | 'ListHeaderComponent'

@@ -4,14 +4,13 @@ import { z } from 'zod';
 import type { Unsubscribe } from '../../services/subscription';
 import { parseStoredText, type StorageItem } from '../storage/storageItem';
 import { queryKeys } from './queryKeys';
-import { getCachedOpenRequests, type HistoryData } from './requestCache';
+import { getCachedOpenRequests, type HistoryData, keepRecentPages } from './requestCache';
 
 /** Increment this when a query key or an API response changes shape. The old cache is dropped. */
 const CACHE_VERSION = 1;
 
 /** Android cannot read back a stored value of more than 2 MB, and a character takes up to 3 bytes. */
 const MAX_CACHE_LENGTH = 600_000;
-const MAX_HISTORY_PAGES = 10;
 
 /** Batches the responses that arrive together into one write. */
 const WRITE_DELAY_MS = 50;
@@ -95,15 +94,8 @@ function serializeQuery(query: Query): CachedQuery {
   const isHistory = matchQuery({ queryKey: queryKeys.allHistories }, query);
   return {
     queryKey: query.queryKey,
-    data: isHistory ? limitPages(data as HistoryData) : data,
+    data: isHistory ? keepRecentPages(data as HistoryData) : data,
     updatedAt: dataUpdatedAt,
-  };
-}
-
-function limitPages({ pages, pageParams }: HistoryData): HistoryData {
-  return {
-    pages: pages.slice(0, MAX_HISTORY_PAGES),
-    pageParams: pageParams.slice(0, MAX_HISTORY_PAGES),
   };
 }
 

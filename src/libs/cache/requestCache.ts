@@ -8,6 +8,9 @@ import type {
 import { refreshQueries } from './queryClient';
 import { queryKeys } from './queryKeys';
 
+/** Only this many pages of a History are persisted or refetched. */
+const RECENT_PAGE_COUNT = 10;
+
 export type HistoryData = InfiniteData<PurchaseRequestPage>;
 
 /** A comment, a reminder and a photo change `updatedAt` but not `version`. */
@@ -54,6 +57,17 @@ export function findListedRequest(
 
 export function flattenHistory(history: HistoryData): PurchaseRequest[] {
   return history.pages.flatMap(page => page.items);
+}
+
+export function hasOlderPages(history: { pages: unknown[] } | undefined): boolean {
+  return history !== undefined && history.pages.length > RECENT_PAGE_COUNT;
+}
+
+export function keepRecentPages({ pages, pageParams }: HistoryData): HistoryData {
+  return {
+    pages: pages.slice(0, RECENT_PAGE_COUNT),
+    pageParams: pageParams.slice(0, RECENT_PAGE_COUNT),
+  };
 }
 
 /** Shows the response of a write on Detail, Home and History, without waiting for a refetch. */

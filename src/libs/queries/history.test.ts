@@ -56,3 +56,41 @@ it('lists the requests of a past couple', async () => {
 
   expect(result.current.data).toMatchObject([{ id: 'earlier' }]);
 });
+
+describe('with more than ten pages loaded', () => {
+  async function renderElevenPages() {
+    const rendered = await renderHistory(330);
+    for (let pageCount = 1; pageCount < 11; pageCount++) {
+      await act(async () => rendered.result.current.loadNextPage());
+    }
+    const countHistoryCalls = () =>
+      rendered.api.getCalls('GET /requests').filter(call => call.query.state === 'closed').length;
+    return { ...rendered, countHistoryCalls };
+  }
+
+  it('does not load the pages again after a change', async () => {
+    const { device, countHistoryCalls } = await renderElevenPages();
+    const initialCallCount = countHistoryCalls();
+
+    await device.receiveChange({ type: 'request', id: 'request-1' });
+
+    expect(countHistoryCalls()).toBe(initialCallCount);
+  });
+
+  it('keeps ten pages after unloading the older ones', async () => {
+    const { result } = await renderElevenPages();
+
+    await act(async () => result.current.unloadOlderPages());
+
+    expect(result.current.data).toHaveLength(300);
+  });
+
+  it('shows a request that closed meanwhile after unloading the older pages', async () => {
+    const { result, serverData } = await renderElevenPages();
+    serverData.requests.unshift(buildClosedRequest({ id: 'newest' }));
+
+    await act(async () => result.current.unloadOlderPages());
+
+    expect(result.current.data?.[0]?.id).toBe('newest');
+  });
+});

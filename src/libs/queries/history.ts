@@ -3,7 +3,7 @@ import { useCallback, useMemo } from 'react';
 
 import type { PurchaseRequestPage } from '../../types/api.generated';
 import { type HistoryFilters, queryKeys } from '../cache/queryKeys';
-import { flattenHistory } from '../cache/requestCache';
+import { flattenHistory, hasOlderPages, keepRecentPages } from '../cache/requestCache';
 import { useCouple } from '../hooks/useCouple';
 import { useSession } from '../hooks/useSession';
 import { addSendingState, type DisplayedRequest } from '../queue/displayedRequest';
@@ -21,17 +21,25 @@ interface HistoryState extends QueryState<DisplayedRequest[]> {
   isFetchNextPageError: boolean;
   /** Does nothing at the end of the list, or while the next page is loading. */
   loadNextPage(): void;
+  /** Call it when the list is back at its start, so that refetching resumes. */
+  unloadOlderPages(): void;
 }
 
-/** Returns the closed requests of the current couple, or of the past one with `coupleId`. */
+/**
+ * Returns the closed requests of the current couple, or of the past one with `coupleId`.
+ *
+ * A refetch loads every loaded page again, one by one. It is therefore suspended while older pages
+ * are loaded, when the start of the list, where new rows appear, is far out of view.
+ */
 export function useHistory(filters: HistoryFilters, coupleId?: string): HistoryState {
-  const { http } = useSession();
+  const { http, queryClient } = useSession();
   const { couple } = useCouple(coupleId);
   const actions = useQueuedActions();
   const isFiltered = Object.values(filters).some(value => value !== undefined);
 
+  const queryKey = queryKeys.history(couple.id, filters);
   const query = useInfiniteQuery({
-    queryKey: queryKeys.history(couple.id, filters),
+    queryKey,
     queryFn: async ({ pageParam: cursor }) => {
       const params = { ...filters, state: 'closed', coupleId: couple.id, cursor };
       return (await http.get<PurchaseRequestPage>('/requests', { params })).data;
@@ -39,6 +47,7 @@ export function useHistory(filters: HistoryFilters, coupleId?: string): HistoryS
     initialPageParam: null as string | null,
     getNextPageParam: page => page.nextCursor,
     placeholderData: keepPreviousData,
+    enabled: ({ state }) => !hasOlderPages(state.data),
     ...(isFiltered && FILTERED_QUERY_OPTIONS),
   });
   const { data: history, fetchNextPage, hasNextPage, isFetchingNextPage } = query;
@@ -54,14 +63,22 @@ export function useHistory(filters: HistoryFilters, coupleId?: string): HistoryS
     }
   }, [fetchNextPage, hasNextPage, isFetchingNextPage]);
 
+  function unloadOlderPages(): void {
+    if (history && hasOlderPages(history) && !query.isPlaceholderData) {
+      queryClient.setQueryData(queryKey, keepRecentPages(history));
+      query.refetch();
+    }
+  }
+
   return {
     data,
     error: query.error,
-    refetch: query.refetch,
+    refetch: hasOlderPages(history) ? () => Promise.resolve() : query.refetch,
     isPlaceholderData: query.isPlaceholderData,
     hasNextPage,
     isFetchingNextPage,
     isFetchNextPageError: query.isFetchNextPageError,
     loadNextPage,
+    unloadOlderPages,
   };
 }

@@ -54,6 +54,7 @@ export function HistoryList({
         <HistoryRow request={item} isFirstOfMonth={isFirstOfMonth(item, requests[index - 1])} />
       )}
       onEndReached={history.isFetchNextPageError ? undefined : history.loadNextPage}
+      onStartReached={history.unloadOlderPages}
       onRefresh={refresh}
       ListHeaderComponent={header}
       ListEmptyComponent={isLoaded ? emptyState : fallback}
