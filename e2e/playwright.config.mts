@@ -33,6 +33,7 @@ export default defineConfig({
     timezoneId: 'America/Los_Angeles',
   },
   projects: [
+    { name: 'benchmark', testMatch: '*.benchmark.ts', timeout: 900_000 },
     { name: 'flows', testMatch: '*.spec.ts' },
     { name: 'accessibility', testDir: 'screenshots', testMatch: '*.ts' },
     {
