@@ -2,6 +2,8 @@
 
 from uuid import UUID
 
+from sqlalchemy.orm.attributes import flag_modified
+
 from twoyes.clock import get_current_time
 from twoyes.couples.access import require_active_couple
 from twoyes.couples.models import Couple
@@ -89,6 +91,9 @@ def withdraw_open_requests(couple: Couple) -> None:
     """Withdraw every open request of a locked couple that is being dissolved."""
     for request in load_open_requests(couple):
         apply_system_transition(request, RequestAction.WITHDRAW)
+        # The flush batches only updates of the same columns, and a paused request changes these.
+        flag_modified(request, "pause_until")
+        flag_modified(request, "paused_from_status")
         announce_change(ResourceType.REQUEST, request.id, couple.member_ids)
 
 
