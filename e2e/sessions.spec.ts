@@ -1,0 +1,127 @@
+import { resumeApp } from './support/deviceSteps';
+import { expect, test } from './support/fixtures';
+import { buildUniqueEmail } from './support/identities';
+import { listOpenRequests } from './support/listOpenRequests';
+import { getHeading } from './support/navigationSteps';
+import type { Phone } from './support/Phone';
+import {
+  expectRequestTitles,
+  getRequestRow,
+  queueRequestOffline,
+  sendRequest,
+} from './support/requestSteps';
+import { confirmSettingsAction } from './support/settingsSteps';
+import { signInThroughUi } from './support/signInThroughUi';
+
+/** Resolves once the server has answered the next call to `url`, with a function that delivers it. */
+function holdNextResponse({ page }: Phone, url: string) {
+  return new Promise<() => Promise<void>>(resolve => {
+    page.route(
+      url,
+      async route => {
+        const response = await route.fetch();
+        resolve(() => route.fulfill({ response }));
+      },
+      { times: 1 },
+    );
+  });
+}
+
+test('signing out revokes the session', async ({ alex, openPhone }) => {
+  const phone = await openPhone(alex);
+
+  await Promise.all([
+    phone.page.waitForResponse('/api/auth/session'),
+    confirmSettingsAction(phone, 'Sign out'),
+  ]);
+
+  await expect(phone.getByRole('button', { name: 'Continue with email' })).toBeVisible();
+  await phone.expectDevice('sessionToken').toBeNull();
+  await expect(alex.api.GET('/me')).rejects.toThrow('returned 401');
+});
+
+test('signing out with an unsent request warns first', async ({ alex, openPhone }) => {
+  const phone = await openPhone(alex);
+  await queueRequestOffline(phone);
+  await phone.pressButton('Back');
+  await phone.pressButton('Settings');
+
+  await phone.pressButton('Sign out');
+
+  await expect(phone.getByRole('alert')).toHaveText(
+    '1 change hasn’t been sent yet. Signing out discards it.',
+  );
+});
+
+test('"Sign out anyway" discards the unsent request', async ({ alex, sam, openPhone, server }) => {
+  const [alexPhone, samPhone] = await Promise.all([openPhone(alex), openPhone(sam)]);
+  await queueRequestOffline(alexPhone, { title: 'Armchair' });
+  await alexPhone.pressButton('Back');
+
+  await confirmSettingsAction(alexPhone, 'Sign out');
+
+  await expect(alexPhone.getByRole('button', { name: 'Continue with email' })).toBeVisible();
+  await alexPhone.goOnline();
+  await signInThroughUi(alexPhone, server, alex.email);
+  // The queue is ordered, so the discarded request would arrive before this one.
+  await sendRequest(alexPhone, { title: 'Tent' });
+  await expectRequestTitles(samPhone, ['Tent']);
+});
+
+test.describe('after a 401', () => {
+  test('the queue is sent when the same user signs in again', async ({
+    alex,
+    openPhone,
+    server,
+  }) => {
+    const phone = await openPhone(alex);
+    await queueRequestOffline(phone, { title: 'Armchair' });
+    await alex.api.DELETE('/auth/session');
+    await phone.goOnline();
+
+    await signInThroughUi(phone, server, alex.email);
+
+    await expect(getRequestRow(phone, 'Armchair')).toContainText('Waiting for Sam');
+  });
+
+  test('the queue is not sent when the partner signs in on the same phone', async ({
+    alex,
+    sam,
+    openPhone,
+    server,
+  }) => {
+    const phone = await openPhone(alex);
+    await queueRequestOffline(phone, { title: 'Armchair' });
+    await alex.api.DELETE('/auth/session');
+    await phone.goOnline();
+
+    await signInThroughUi(phone, server, sam.email);
+
+    await sendRequest(phone, { title: 'Tent' });
+    await expect(phone.getByText('Waiting for Alex')).toBeVisible();
+    expect(await listOpenRequests(sam)).toMatchObject([{ title: 'Tent' }]);
+  });
+});
+
+test('a response for the previous user is discarded after another user signs in', async ({
+  alex,
+  openPhone,
+  server,
+}) => {
+  const robinEmail = buildUniqueEmail('Robin');
+  const phone = await openPhone(alex);
+  await expect(getHeading(phone, 'Home')).toBeVisible();
+  const [releaseResponse] = await Promise.all([
+    holdNextResponse(phone, '/api/me'),
+    resumeApp(phone),
+  ]);
+  await confirmSettingsAction(phone, 'Sign out');
+  await signInThroughUi(phone, server, robinEmail);
+  await expect(getHeading(phone, 'It takes two')).toBeVisible();
+
+  await releaseResponse();
+
+  await phone.pressButton('Settings');
+  await expect(phone.getByText(robinEmail)).toBeVisible();
+  await expect(phone.getByText(alex.email)).toBeHidden();
+});
