@@ -1,9 +1,11 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { useStore } from 'zustand';
 
 import type { FileStorageService } from '../../services/fileStorage.service';
 import type { PurchaseRequest } from '../../types/api.generated';
 import { queryKeys } from '../cache/queryKeys';
+import { getCachedDetail } from '../cache/requestCache';
 import { useServices } from '../hooks/useServices';
 import { useSession } from '../hooks/useSession';
 import { getPhotoPath } from '../queue/queueStore';
@@ -24,7 +26,8 @@ export function usePhotoUri(request: PhotoOwner, size: PhotoSize): string | null
   const session = useSession();
   // The path is kept after the upload, so that the picture does not vanish during the download.
   const unsentPath = useMemo(() => findUnsentPhotoPath(session, request.id), [session, request.id]);
-  const unsentUri = useFileUri(unsentPath);
+  const isAttached = useStore(session.stores.queue, () => isPhotoQueuedOrSent(session, request.id));
+  const unsentUri = useFileUri(isAttached ? unsentPath : null);
   const thumbnailUri = useDownloadedPhotoUri(request.id, 'thumbnail', request.hasPhoto);
   const fullUri = useDownloadedPhotoUri(request.id, 'full', request.hasPhoto && size === 'full');
   return unsentUri ?? fullUri ?? thumbnailUri;
@@ -67,6 +70,12 @@ export function useCopyPhoto(): (request: PhotoOwner) => Promise<string | null> 
 function findUnsentPhotoPath({ stores }: Session, requestId: string): string | null {
   const actions = stores.queue.getState().actions.filter(action => action.requestId === requestId);
   return actions.map(getPhotoPath).find(path => path !== null) ?? null;
+}
+
+/** False after the server has refused the photo. */
+function isPhotoQueuedOrSent(session: Session, requestId: string): boolean {
+  const isSent = getCachedDetail(session.queryClient, requestId)?.hasPhoto ?? false;
+  return isSent || findUnsentPhotoPath(session, requestId) !== null;
 }
 
 function useDownloadedPhotoUri(
