@@ -2,14 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID, uuid4
 
-from sqlalchemy import (
-    CheckConstraint,
-    ForeignKey,
-    ForeignKeyConstraint,
-    Index,
-    UniqueConstraint,
-    text,
-)
+from sqlalchemy import CheckConstraint, ForeignKey, ForeignKeyConstraint, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
 
 from twoyes.clock import get_current_time
@@ -158,16 +151,16 @@ class PurchaseRequest(Base):
             name="bought_only_if_approved",
         ),
         Index(None, "couple_id", "created_at", "id", postgresql_where="closed_at IS NULL"),
-        Index(None, "couple_id", "closed_at", "id"),
-        Index(None, "couple_id", "status", "closed_at", "id"),
-        Index(None, "couple_id", "category_id", "closed_at", "id"),
+        # Every combination of filters and search is one ordered scan of a couple's entries, which
+        # stops at a full page. A trigram index has no order, and slows as other couples add rows.
         Index(
-            "ix_purchase_requests_search",
+            "ix_purchase_requests_history",
             "couple_id",
-            "search_title",
-            text("string_to_array(search_title, NULL)"),
-            postgresql_using="gin",
-            postgresql_ops={"search_title": "gin_trgm_ops"},
+            "closed_at",
+            "id",
+            "status",
+            "category_id",
+            postgresql_include=["search_title"],
         ),
         Index(None, "pause_until", postgresql_where="pause_until IS NOT NULL"),
     )

@@ -1,9 +1,13 @@
-"""Reads of requests. They select plain rows, which cost far less than ORM instances."""
+"""Reads of requests.
 
-from collections.abc import Iterator, Sequence
+These are the most frequent calls, so each is one statement that is built once, and its result is
+plain dictionaries. Building a statement or ORM instances costs more than running the query.
+"""
+
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Executable, bindparam, select, tuple_
+from sqlalchemy import ColumnElement, Executable, bindparam, func, select, tuple_
 
 from twoyes.couples.access import resolve_couple_id
 from twoyes.couples.models import Category
@@ -14,8 +18,8 @@ from twoyes.purchase_requests.access import HAS_REQUEST_ID, IS_VISIBLE_TO_USER
 from twoyes.purchase_requests.cursor import Cursor, encode_cursor
 from twoyes.purchase_requests.models import PurchaseRequest, RequestEvent
 from twoyes.purchase_requests.pauses import is_pause_expired, resume_couple_pauses
-from twoyes.purchase_requests.search import build_search_condition
-from twoyes.purchase_requests.serialization import AnyRow, serialize_detail_row, serialize_list_row
+from twoyes.purchase_requests.search import normalize_search_text
+from twoyes.purchase_requests.serialization import RequestRow, serialize_page, serialize_request
 from twoyes.users.models import User
 
 PAGE_SIZE = 30
@@ -25,73 +29,90 @@ SELECT_ROWS = select(
     Category.name.label("category_name"),
     Category.builtin_key.label("category_key"),
 ).join(Category, Category.id == PurchaseRequest.category_id)
-SELECT_DETAIL_ROW = SELECT_ROWS.where(HAS_REQUEST_ID, IS_VISIBLE_TO_USER)
-SELECT_EVENT_ROWS = (
-    select(RequestEvent.__table__)
-    .where(RequestEvent.request_id == bindparam("request_id"))
-    .order_by(RequestEvent.position)
+EVENTS = RequestEvent.__table__.alias("events")
+SELECT_EVENTS_AS_JSON = select(
+    func.json_agg(EVENTS.table_valued()).aggregate_order_by(EVENTS.columns.position)
+).where(EVENTS.columns.request_id == PurchaseRequest.id)
+SELECT_DETAIL_ROW = SELECT_ROWS.add_columns(SELECT_EVENTS_AS_JSON.label("events")).where(
+    HAS_REQUEST_ID, IS_VISIBLE_TO_USER
 )
 
 
 def get_request_detail(user: User, request_id: UUID) -> schemas.PurchaseRequestDetail:
     """Return a request of the user's current or past couple, with its timeline."""
-    parameters = {"user_id": user.id, "request_id": request_id}
-    rows = _fetch_current_rows(SELECT_DETAIL_ROW, parameters)
+    rows = _fetch_current_rows(SELECT_DETAIL_ROW, {"user_id": user.id, "request_id": request_id})
     if not rows:
         raise NotFoundError(f"request {request_id} not found")
-    event_rows = db.session.execute(SELECT_EVENT_ROWS, parameters).all()
-    return serialize_detail_row(rows[0], event_rows, user)
+    return serialize_request(rows[0], user)
 
 
 def list_requests(user: User, query: schemas.RequestListQuery) -> schemas.PurchaseRequestPage:
     """Return one page, newest first: open requests by creation and closed ones by closing time."""
-    couple_id = resolve_couple_id(user, query.couple_id)
-    if query.state is schemas.RequestState.OPEN:
-        has_state, sort_column = PurchaseRequest.closed_at.is_(None), "created_at"
-    else:
-        has_state, sort_column = PurchaseRequest.closed_at.is_not(None), "closed_at"
-    sort_time = PurchaseRequest.__table__.columns[sort_column]
+    parameters: dict[str, object] = {
+        "couple_id": resolve_couple_id(user, query.couple_id),
+        "status": query.status,
+        "category_id": query.category_id,
+        "closed_from": query.closed_from,
+        "closed_before": query.closed_before,
+        "search": normalize_search_text(query.search),
+        "cursor_time": query.cursor and query.cursor.time,
+        "cursor_id": query.cursor and query.cursor.id,
+    }
+    given_parameters = {name: value for name, value in parameters.items() if value}
+    statement = _build_page_statement(query.state, frozenset(given_parameters))
+    rows = _fetch_current_rows(statement, given_parameters)
 
-    conditions = [PurchaseRequest.couple_id == couple_id, has_state, *_build_filters(query)]
-    if query.cursor:
-        conditions.append(
-            tuple_(sort_time, PurchaseRequest.id) < (query.cursor.time, query.cursor.id)
-        )
-    # The one row beyond the page shows whether there is a next page.
-    rows = _fetch_current_rows(
-        SELECT_ROWS.where(*conditions)
-        .order_by(sort_time.desc(), PurchaseRequest.id.desc())
+    next_cursor = _build_cursor(rows[PAGE_SIZE - 1]) if len(rows) > PAGE_SIZE else None
+    return serialize_page(rows[:PAGE_SIZE], next_cursor, user)
+
+
+@cache
+def _build_page_statement(
+    state: schemas.RequestState, parameter_names: frozenset[str]
+) -> Executable:
+    """Return the statement that applies the condition of each of `parameter_names`."""
+    columns = PurchaseRequest.__table__.columns
+    if state is schemas.RequestState.OPEN:
+        has_state, sort_time = columns.closed_at.is_(None), columns.created_at
+    else:
+        has_state, sort_time = columns.closed_at.is_not(None), columns.closed_at
+    newest_first = (sort_time.desc(), columns.id.desc())
+
+    cursor = tuple_(bindparam("cursor_time"), bindparam("cursor_id"))
+    conditions: dict[str, ColumnElement[bool]] = {
+        "couple_id": columns.couple_id == bindparam("couple_id"),
+        "status": columns.status.in_(bindparam("status")),
+        "category_id": columns.category_id == bindparam("category_id"),
+        "closed_from": columns.closed_at >= bindparam("closed_from"),
+        "closed_before": columns.closed_at < bindparam("closed_before"),
+        "search": func.strpos(columns.search_title, bindparam("search")) > 0,
+        "cursor_id": tuple_(sort_time, columns.id) < cursor,
+    }
+    # Selecting only ids lets PostgreSQL filter within the History index, and read from the table
+    # only the rows that it returns. The one row beyond the page shows whether there is a next one.
+    page_ids = (
+        select(columns.id)
+        .where(has_state, *(conditions[name] for name in conditions if name in parameter_names))
+        .order_by(*newest_first)
         .limit(PAGE_SIZE + 1)
     )
-
-    items = [serialize_list_row(row, user) for row in rows[:PAGE_SIZE]]
-    next_cursor = _build_cursor(items[-1]) if len(rows) > PAGE_SIZE else None
-    return schemas.PurchaseRequestPage(items=items, next_cursor=next_cursor)
+    return SELECT_ROWS.where(columns.id.in_(page_ids)).order_by(*newest_first)
 
 
-def _build_filters(query: schemas.RequestListQuery) -> Iterator[ColumnElement[bool]]:
-    if query.status:
-        yield PurchaseRequest.status.in_(query.status)
-    if query.category_id:
-        yield PurchaseRequest.category_id == query.category_id
-    if query.closed_from:
-        yield PurchaseRequest.closed_at >= query.closed_from
-    if query.closed_before:
-        yield PurchaseRequest.closed_at < query.closed_before
-    if query.search:
-        yield build_search_condition(PurchaseRequest.search_title, query.search)
+def _build_cursor(row: RequestRow) -> str:
+    return encode_cursor(Cursor(time=row["closed_at"] or row["created_at"], id=row["id"]))
 
 
-def _build_cursor(item: schemas.PurchaseRequest) -> str:
-    return encode_cursor(Cursor(time=item.closed_at or item.created_at, id=item.id))
-
-
-def _fetch_current_rows(
-    statement: Executable, parameters: dict[str, UUID] | None = None
-) -> Sequence[AnyRow]:
+def _fetch_current_rows(statement: Executable, parameters: dict[str, object]) -> list[RequestRow]:
     """Fetch requests of one couple. If a pause has expired, resume it and fetch them again."""
-    rows = db.session.execute(statement, parameters).all()
-    if any(is_pause_expired(row.pause_until) for row in rows):
-        resume_couple_pauses(rows[0].couple_id)
-        rows = db.session.execute(statement, parameters).all()
+    rows = _fetch_rows(statement, parameters)
+    if any(is_pause_expired(row["pause_until"]) for row in rows):
+        resume_couple_pauses(rows[0]["couple_id"])
+        rows = _fetch_rows(statement, parameters)
     return rows
+
+
+def _fetch_rows(statement: Executable, parameters: dict[str, object]) -> list[RequestRow]:
+    result = db.session.connection().execute(statement, parameters)
+    column_names = list(result.keys())
+    return [dict(zip(column_names, row, strict=True)) for row in result.all()]

@@ -1,9 +1,6 @@
 """Builds the responses for one viewer, from a result row or from a model that was just written."""
 
-from collections.abc import Sequence
-from typing import Any, TypeAlias
-
-from sqlalchemy import Row
+from typing import Any
 
 from twoyes.purchase_requests import schemas
 from twoyes.purchase_requests.models import PurchaseRequest
@@ -15,25 +12,21 @@ from twoyes.purchase_requests.state_machine import (
 )
 from twoyes.users.models import User
 
-AnyRow: TypeAlias = Row[*tuple[Any, ...]]
+RequestRow = dict[str, Any]
 
 
-def serialize_list_row(row: AnyRow, viewer: User) -> schemas.PurchaseRequest:
-    item = schemas.PurchaseRequest.model_validate(row)
-    _set_available_actions(item, viewer)
-    return item
+def serialize_page(
+    rows: list[RequestRow], next_cursor: str | None, viewer: User
+) -> schemas.PurchaseRequestPage:
+    page = schemas.PurchaseRequestPage(items=rows, next_cursor=next_cursor)
+    for item in page.items:
+        _set_available_actions(item, viewer)
+    return page
 
 
-def serialize_detail_row(
-    row: AnyRow, event_rows: Sequence[AnyRow], viewer: User
+def serialize_request(
+    request: PurchaseRequest | RequestRow, viewer: User
 ) -> schemas.PurchaseRequestDetail:
-    detail = schemas.PurchaseRequestDetail.model_validate(row)
-    detail.events = [schemas.RequestEvent.model_validate(event_row) for event_row in event_rows]
-    _set_detail_permissions(detail, viewer)
-    return detail
-
-
-def serialize_request(request: PurchaseRequest, viewer: User) -> schemas.PurchaseRequestDetail:
     detail = schemas.PurchaseRequestDetail.model_validate(request)
     _set_detail_permissions(detail, viewer)
     return detail

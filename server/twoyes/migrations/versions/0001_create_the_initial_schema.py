@@ -86,10 +86,6 @@ REQUEST_EVENT_TYPE = sa.Enum(
 
 
 def upgrade() -> None:
-    # Title search needs both. They are trusted extensions, so the database's owner may create them.
-    op.execute("CREATE EXTENSION IF NOT EXISTS btree_gin")
-    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
-
     op.create_table(
         "attempts",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -333,18 +329,6 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_purchase_requests")),
     )
     op.create_index(
-        op.f("ix_purchase_requests_couple_id_category_id_closed_at_id"),
-        "purchase_requests",
-        ["couple_id", "category_id", "closed_at", "id"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_purchase_requests_couple_id_closed_at_id"),
-        "purchase_requests",
-        ["couple_id", "closed_at", "id"],
-        unique=False,
-    )
-    op.create_index(
         op.f("ix_purchase_requests_couple_id_created_at_id"),
         "purchase_requests",
         ["couple_id", "created_at", "id"],
@@ -352,10 +336,11 @@ def upgrade() -> None:
         postgresql_where="closed_at IS NULL",
     )
     op.create_index(
-        op.f("ix_purchase_requests_couple_id_status_closed_at_id"),
+        "ix_purchase_requests_history",
         "purchase_requests",
-        ["couple_id", "status", "closed_at", "id"],
+        ["couple_id", "closed_at", "id", "status", "category_id"],
         unique=False,
+        postgresql_include=["search_title"],
     )
     op.create_index(
         op.f("ix_purchase_requests_pause_until"),
@@ -363,14 +348,6 @@ def upgrade() -> None:
         ["pause_until"],
         unique=False,
         postgresql_where="pause_until IS NOT NULL",
-    )
-    op.create_index(
-        "ix_purchase_requests_search",
-        "purchase_requests",
-        ["couple_id", "search_title", sa.literal_column("string_to_array(search_title, NULL)")],
-        unique=False,
-        postgresql_using="gin",
-        postgresql_ops={"search_title": "gin_trgm_ops"},
     )
 
     op.create_table(
