@@ -5,9 +5,15 @@ from collections.abc import Iterable
 from datetime import datetime, tzinfo
 from decimal import Decimal
 from io import StringIO
+from typing import Any, TypeAlias
+
+from sqlalchemy import Row
 
 from twoyes.couples.models import Couple
-from twoyes.purchase_requests.models import PurchaseRequest, RequestEventType, RequestStatus
+from twoyes.purchase_requests.models import RequestStatus
+
+# The columns of a request, with `category_name` and `answer_note`.
+ExportRow: TypeAlias = Row[*tuple[Any, ...]]
 
 # Without it, Excel decodes the file in a legacy code page.
 BYTE_ORDER_MARK = "\ufeff"
@@ -42,15 +48,15 @@ def format_header(time_zone: tzinfo) -> str:
     return BYTE_ORDER_MARK + _format_rows([column_names])
 
 
-def format_requests(requests: Iterable[PurchaseRequest], couple: Couple, time_zone: tzinfo) -> str:
+def format_requests(requests: Iterable[ExportRow], couple: Couple, time_zone: tzinfo) -> str:
     return _format_rows(_build_row(request, couple, time_zone) for request in requests)
 
 
-def _build_row(request: PurchaseRequest, couple: Couple, time_zone: tzinfo) -> list[str]:
+def _build_row(request: ExportRow, couple: Couple, time_zone: tzinfo) -> list[str]:
     # A withdrawn request can still hold the terms of a compromise that was never accepted.
     is_compromise = request.status is RequestStatus.COMPROMISE_ACCEPTED
     compromise_amount_minor = request.compromise_amount_minor if is_compromise else None
-    answer_note = request.compromise_note if is_compromise else _find_answer_note(request)
+    answer_note = request.compromise_note if is_compromise else request.answer_note
     return [
         _format_time(request.created_at, time_zone),
         _format_time(request.closed_at, time_zone),
@@ -66,11 +72,6 @@ def _build_row(request: PurchaseRequest, couple: Couple, time_zone: tzinfo) -> l
         request.reason or "",
         request.link or "",
     ]
-
-
-def _find_answer_note(request: PurchaseRequest) -> str | None:
-    notes = (event.note for event in request.events if event.type is RequestEventType.ANSWERED)
-    return next(notes, None)
 
 
 def _format_time(time: datetime | None, time_zone: tzinfo) -> str:

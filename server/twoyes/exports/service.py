@@ -1,55 +1,58 @@
-"""Streams a couple's History in batches, so that memory use is independent of its length."""
+"""Exports a couple's History through a temporary file.
 
-from collections.abc import Iterator, Sequence
-from datetime import UTC, tzinfo
+Memory use is then independent of its length, and a slow download holds no database connection.
+"""
+
+from collections.abc import Iterator
+from datetime import UTC
+from tempfile import SpooledTemporaryFile
+from typing import IO
 from uuid import UUID
 from zoneinfo import ZoneInfo, available_timezones
 
-from sqlalchemy import select, tuple_
-from sqlalchemy.orm import joinedload, selectinload
+from sqlalchemy import bindparam, select
+from sqlalchemy.orm import joinedload
 
 from twoyes.couples.access import resolve_couple_id
 from twoyes.couples.models import Couple
 from twoyes.exports.csv_format import format_header, format_requests
 from twoyes.extensions import db
-from twoyes.purchase_requests.models import PurchaseRequest
-from twoyes.transactions import release_connection
+from twoyes.purchase_requests.models import PurchaseRequest, RequestEvent, RequestEventType
+from twoyes.purchase_requests.queries import SELECT_ROWS
 from twoyes.users.models import User
 
-BATCH_SIZE = 200
+BATCH_SIZE = 500
+CHUNK_BYTES = 256 * 1024
 TIME_ZONE_NAMES = available_timezones()
 
+SELECT_ANSWER_NOTE = select(RequestEvent.note).where(
+    RequestEvent.request_id == PurchaseRequest.id, RequestEvent.type == RequestEventType.ANSWERED
+)
+SELECT_HISTORY = (
+    SELECT_ROWS.add_columns(SELECT_ANSWER_NOTE.label("answer_note"))
+    .where(PurchaseRequest.couple_id == bindparam("couple_id"))
+    .where(PurchaseRequest.closed_at.is_not(None))
+    .order_by(PurchaseRequest.closed_at.desc(), PurchaseRequest.id.desc())
+    .execution_options(stream_results=True)
+)
 
-def export_history(user: User, couple_id: UUID, time_zone_name: str) -> Iterator[str]:
-    """Check the user's access now, and return the chunks of the CSV file as a lazy iterator."""
+
+def export_history(user: User, couple_id: UUID, time_zone_name: str) -> Iterator[bytes]:
+    """Write the CSV file now, and return a lazy iterator over its chunks."""
     couple = db.session.get_one(
         Couple, resolve_couple_id(user, couple_id), options=[joinedload(Couple.members)]
     )
-    release_connection()
     time_zone = ZoneInfo(time_zone_name) if time_zone_name in TIME_ZONE_NAMES else UTC
-    return _generate_chunks(couple, time_zone)
+
+    file = SpooledTemporaryFile(max_size=CHUNK_BYTES)  # noqa: SIM115 - _read_chunks closes it
+    file.write(format_header(time_zone).encode())
+    for rows in db.session.execute(SELECT_HISTORY, {"couple_id": couple.id}).partitions(BATCH_SIZE):
+        file.write(format_requests(rows, couple, time_zone).encode())
+    return _read_chunks(file)
 
 
-def _generate_chunks(couple: Couple, time_zone: tzinfo) -> Iterator[str]:
-    yield format_header(time_zone)
-    last_request = None
-    while requests := _load_batch(couple, after=last_request):
-        yield format_requests(requests, couple, time_zone)
-        last_request = requests[-1]
-
-
-def _load_batch(couple: Couple, after: PurchaseRequest | None) -> Sequence[PurchaseRequest]:
-    """Load a keyset page. A server-side cursor would hold its connection for a slow download."""
-    statement = (
-        select(PurchaseRequest)
-        .where(PurchaseRequest.couple_id == couple.id, PurchaseRequest.closed_at.is_not(None))
-        .order_by(PurchaseRequest.closed_at.desc(), PurchaseRequest.id.desc())
-        .limit(BATCH_SIZE)
-        .options(joinedload(PurchaseRequest.category), selectinload(PurchaseRequest.events))
-    )
-    if after is not None:
-        sort_key = tuple_(PurchaseRequest.closed_at, PurchaseRequest.id)
-        statement = statement.where(sort_key < (after.closed_at, after.id))
-    requests = db.session.scalars(statement).all()
-    release_connection()
-    return requests
+def _read_chunks(file: IO[bytes]) -> Iterator[bytes]:
+    with file:
+        file.seek(0)
+        while chunk := file.read(CHUNK_BYTES):
+            yield chunk
