@@ -13,7 +13,7 @@ from twoyes.notifications.models import ACKNOWLEDGEMENT_TIMEOUT, Notification
 from twoyes.notifications.push import PushDeliveryError, PushTarget, get_push_sender
 from twoyes.notifications.schemas import PushMessage
 from twoyes.notifications.service import record_delivery_result
-from twoyes.users.models import User
+from twoyes.transactions import release_connection
 
 logger = logging.getLogger(__name__)
 
@@ -23,8 +23,10 @@ BATCH_SIZE = 100
 def push_pending_notifications() -> None:
     """Push every pending notification, oldest first. Parallel runs claim different rows."""
     while notifications := _claim_pending_notifications():
+        sessions_by_user_id = _load_sessions({item.recipient_id for item in notifications})
         for notification in notifications:
-            _push_notification(notification)
+            for session in sessions_by_user_id[notification.recipient_id]:
+                _push_notification(notification, session)
 
 
 def _claim_pending_notifications() -> Sequence[Notification]:
@@ -44,22 +46,28 @@ def _claim_pending_notifications() -> Sequence[Notification]:
     return notifications
 
 
-def _push_notification(notification: Notification) -> None:
-    message = PushMessage.model_validate(notification)
-    for target in _list_push_targets(notification.recipient_id):
-        try:
-            get_push_sender().send(target, message)
-        except PushDeliveryError:
-            logger.exception("pushing a notification failed")
-            record_delivery_result(notification, failed=True)
-        else:
-            record_delivery_result(notification, failed=False)
-
-
-def _list_push_targets(user_id: UUID) -> list[PushTarget]:
-    sessions = db.session.execute(
-        select(AuthSession.id, AuthSession.push_token)
-        .join(AuthSession.user)
-        .where(User.id == user_id, User.notifications_enabled)
+def _load_sessions(user_ids: set[UUID]) -> dict[UUID, list[AuthSession]]:
+    sessions = db.session.scalars(
+        select(AuthSession)
+        .where(AuthSession.user_id.in_(user_ids))
+        .execution_options(populate_existing=True)
     )
-    return [PushTarget(session_id, token) for session_id, token in sessions if token]
+    sessions_by_user_id: dict[UUID, list[AuthSession]] = {user_id: [] for user_id in user_ids}
+    for session in sessions:
+        sessions_by_user_id[session.user_id].append(session)
+    release_connection()
+    return sessions_by_user_id
+
+
+def _push_notification(notification: Notification, session: AuthSession) -> None:
+    if not (session.push_token and session.user.notifications_enabled):
+        return
+    target = PushTarget(session.id, session.push_token)
+    try:
+        get_push_sender().send(target, PushMessage.model_validate(notification))
+    except PushDeliveryError:
+        logger.exception("pushing a notification failed")
+        record_delivery_result(notification, failed=True)
+    else:
+        if session.user.notification_delivery_failed:
+            record_delivery_result(notification, failed=False)
