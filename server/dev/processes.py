@@ -34,12 +34,16 @@ def build_beat_command(schedule_path: Path) -> list[str]:
 def run_process(
     command: list[str],
     environment: Mapping[str, str],
-    stderr: IO[str] | None = None,
+    log_file: IO[str] | None = None,
     working_directory: Path = SERVER_DIRECTORY,
 ) -> Iterator[subprocess.Popen[bytes]]:
     """Start `command` with `environment` added to this process's, and stop it afterwards."""
     process = subprocess.Popen(
-        command, cwd=working_directory, env={**os.environ, **environment}, stderr=stderr
+        command,
+        cwd=working_directory,
+        env={**os.environ, **environment},
+        stdout=log_file,
+        stderr=log_file,
     )
     try:
         yield process
