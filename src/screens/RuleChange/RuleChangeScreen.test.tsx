@@ -182,16 +182,27 @@ it('goes back on Done', async () => {
   expect(getCurrentRoute().name).toBe('Previous');
 });
 
-it('marks the notice of the change as read', async () => {
+describe('the notice of the change', () => {
   const notice = buildNotification({
     type: 'rule_change_confirmed',
     requestId: null,
     ruleChangeId: 'rule-change-1',
   });
 
-  const { api } = await renderRuleChange(buildRuleChange(), { notifications: [notice] });
+  it('is marked as read', async () => {
+    const { api } = await renderRuleChange(buildRuleChange(), { notifications: [notice] });
 
-  expect(api.getBodies('POST /notifications/read')).toEqual([{ ids: ['notification-1'] }]);
+    expect(api.getBodies('POST /notifications/read')).toEqual([{ ids: ['notification-1'] }]);
+  });
+
+  it('stays unread when the change fails to load', async () => {
+    const { api } = await renderRuleChange(buildRuleChange(), {
+      notifications: [notice],
+      prepare: environment => environment.api.failRoute('GET /rule-changes/:id', 'unreachable'),
+    });
+
+    expect(api.getCalls('POST /notifications/read')).toEqual([]);
+  });
 });
 
 it('shows a skeleton while loading', async () => {

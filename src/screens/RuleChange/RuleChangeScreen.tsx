@@ -21,7 +21,7 @@ export function RuleChangeScreen({ navigation, route }: ScreenProps<'RuleChange'
   const query = useRuleChange(ruleChangeId);
   const { data: ruleChange, error } = query;
   const refresh = useRefresh(query);
-  useMarkResourceRead(ruleChangeId);
+  useMarkResourceRead(ruleChange?.id);
   return (
     <Screen
       header={<Header title={t('change.title')} onBack={navigation.goBack} />}
