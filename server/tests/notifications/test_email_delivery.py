@@ -81,7 +81,7 @@ def test_each_recipient_gets_a_separate_email(
 
     assert {message.to: message.subject for message in mail_catcher.get_messages()} == {
         "sam@example.com": "Alex would like your answer on a purchase",
-        "alex@example.com": "Sam said yes",
+        "alex@example.com": "Sam answered your request",
     }
 
 

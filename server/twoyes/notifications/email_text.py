@@ -1,4 +1,4 @@
-"""The wording of notification emails. It never includes a title, an amount or a note."""
+"""The wording of notification emails. It never reveals a title, amount, note or answer."""
 
 from collections import Counter
 from collections.abc import Sequence
@@ -9,11 +9,11 @@ SENTENCES_BY_TYPE = {
     NotificationType.PARTNER_JOINED: "{name} joined you on Twoyes",
     NotificationType.COUPLE_DISSOLVED: "{name} left your couple on Twoyes",
     NotificationType.REQUEST_CREATED: "{name} would like your answer on a purchase",
-    NotificationType.REQUEST_APPROVED: "{name} said yes",
-    NotificationType.REQUEST_APPROVED_WITH_CONDITIONS: "{name} said yes, with conditions",
+    NotificationType.REQUEST_APPROVED: "{name} answered your request",
+    NotificationType.REQUEST_APPROVED_WITH_CONDITIONS: "{name} answered your request",
     NotificationType.REQUEST_DECLINED: "{name} answered your request",
     NotificationType.COMPROMISE_PROPOSED: "{name} suggested a compromise",
-    NotificationType.COMPROMISE_ACCEPTED: "{name} accepted your compromise",
+    NotificationType.COMPROMISE_ACCEPTED: "{name} answered your compromise",
     NotificationType.COMPROMISE_REJECTED: "{name} answered your compromise",
     NotificationType.REQUEST_PAUSED: "{name} paused a request",
     NotificationType.PAUSE_ENDED: "A pause has ended",
@@ -22,7 +22,7 @@ SENTENCES_BY_TYPE = {
     NotificationType.REQUEST_COMMENTED: "{name} added a note to a request",
     NotificationType.REQUEST_REMINDED: "{name} sent you a gentle reminder",
     NotificationType.RULE_CHANGE_PROPOSED: "{name} proposed a change to your shared rules",
-    NotificationType.RULE_CHANGE_CONFIRMED: "{name} confirmed your rule change",
+    NotificationType.RULE_CHANGE_CONFIRMED: "{name} answered your rule change",
     NotificationType.RULE_CHANGE_DECLINED: "{name} answered your rule change",
 }
 
