@@ -84,6 +84,12 @@ def test_currency_list_has_codes_and_names(user):
     assert {"code": "JPY", "name": "Japanese Yen"} in response.json["items"]
 
 
+def test_currency_list_is_sorted_by_name(user):
+    codes = pluck(user.get("/currencies").json["items"], "code")
+
+    assert codes[:3] == ["AFN", "ALL", "DZD"]
+
+
 @pytest.mark.parametrize(
     ("display_name", "expected_status"), [("🎁" * 40, 201), ("🎁" * 41, 422), ("  ", 422)]
 )

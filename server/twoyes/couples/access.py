@@ -25,6 +25,7 @@ LOCK_PAIRED_COUPLE = (
 LOCK_ACTIVE_COUPLE = LOCK_PAIRED_COUPLE.where(
     Couple.id == bindparam("couple_id"), Couple.status == CoupleStatus.ACTIVE
 )
+SELECT_CATEGORY = select(Category).where(Category.id == bindparam("category_id"))
 
 
 def lock_active_couple(user: User) -> Couple:
@@ -88,7 +89,7 @@ def list_couples(user: User) -> Sequence[Couple]:
 
 def get_category(couple: Couple, category_id: UUID) -> Category:
     """Return a category of `couple`, archived or not."""
-    category = db.session.get(Category, category_id)
+    category = db.session.scalar(SELECT_CATEGORY, {"category_id": category_id})
     if category is None or category.couple_id != couple.id:
         raise NotFoundError(f"category {category_id} not found")
     return category

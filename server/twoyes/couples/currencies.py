@@ -11,13 +11,13 @@ WHOLE_UNIT_CURRENCIES = {"COP", "IDR", "UZS"}
 
 @cache
 def list_currency_codes() -> tuple[str, ...]:
-    """Return the sorted ISO 4217 codes of the currencies that are legal tender in any territory."""
+    """Return the ISO 4217 codes of all currencies that are legal tender, sorted by name."""
     codes = {
         code
         for territory in LOCALE.territories
         for code in numbers.get_territory_currencies(str(territory))
     }
-    return tuple(sorted(codes))
+    return tuple(sorted(codes, key=lambda code: get_currency_name(code).casefold()))
 
 
 def get_currency_name(code: str) -> str:

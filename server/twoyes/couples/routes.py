@@ -35,7 +35,7 @@ def renew_invite() -> tuple[schemas.Invite, int]:
 @blueprint.get("/currencies")
 @endpoint({200: schemas.CurrencyList})
 def list_currencies() -> schemas.CurrencyList:
-    """List the currencies that a new couple can choose, by code."""
+    """List the currencies that a new couple can choose, sorted by name."""
     items = [
         schemas.Currency(code=code, name=get_currency_name(code)) for code in list_currency_codes()
     ]
