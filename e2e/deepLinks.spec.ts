@@ -1,4 +1,5 @@
 import { buildRequestLink, buildRuleChangeLink } from './support/deepLinks';
+import { waitUntilStored } from './support/deviceSteps';
 import { expect, test } from './support/fixtures';
 import { buildUniqueEmail } from './support/identities';
 import { getHeading } from './support/navigationSteps';
@@ -34,6 +35,37 @@ test.describe('from a cold start', () => {
     const phone = await openPhone(kim, { deepLink: 'twoyes://join/K7M4QX' });
 
     await expect(phone.getByLabel('Invite code')).toHaveValue('K7M4QX');
+  });
+
+  test('a join link opens Join if the partner left while the app was closed', async ({
+    alex,
+    sam,
+    openPhone,
+  }) => {
+    const phone = await openPhone(alex);
+    await waitUntilStored(phone, [alex.email]);
+    await phone.closeApp();
+    await sam.api.POST('/couples/leave');
+
+    await phone.restartApp({ deepLink: 'twoyes://join/K7M4QX' });
+
+    await expect(phone.getByLabel('Invite code')).toHaveValue('K7M4QX');
+  });
+
+  test('a request link opens its Detail if the user paired on another device', async ({
+    createUser,
+    openPhone,
+  }) => {
+    const [robin, kim] = await Promise.all([createUser('Robin'), createUser('Kim')]);
+    const phone = await openPhone(kim);
+    await waitUntilStored(phone, [kim.email]);
+    await phone.closeApp();
+    await kim.joinCouple(await robin.createCouple());
+    const request = await robin.createRequest({ title: 'Armchair' });
+
+    await phone.restartApp({ deepLink: buildRequestLink(request) });
+
+    await expect(getHeading(phone, 'Armchair')).toBeVisible();
   });
 });
 

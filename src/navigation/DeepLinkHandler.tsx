@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppLock } from '../libs/hooks/useAppLock';
 import { usePendingLink } from '../libs/hooks/usePendingLink';
 import { useToast } from '../libs/hooks/useToast';
+import { useMe } from '../libs/queries/me';
 import { parseDeepLink, type DeepLink } from './parseDeepLink';
 
 /** Opens the pending link once the app is unlocked. It is mounted only after sign-in. */
@@ -14,6 +15,11 @@ export function DeepLinkHandler({ isPaired }: { isPaired: boolean }): null {
   const { isLocked } = useAppLock();
   const { pendingLink, clearPendingLink } = usePendingLink();
   const { showToast } = useToast();
+  const { isFetching } = useMe();
+  const isInvite = pendingLink !== null && parseDeepLink(pendingLink)?.type === 'join';
+  const matchesPairing = isInvite ? !isPaired : isPaired;
+  // `isPaired` may come from an outdated cache, so a link that contradicts it waits for the server.
+  const canOpenLink = !isLocked && (matchesPairing || !isFetching);
 
   function navigateToLink(link: DeepLink): void {
     switch (link.type) {
@@ -46,10 +52,10 @@ export function DeepLinkHandler({ isPaired }: { isPaired: boolean }): null {
   });
 
   useEffect(() => {
-    if (pendingLink !== null && !isLocked) {
+    if (pendingLink !== null && canOpenLink) {
       openLink(pendingLink);
     }
-  }, [pendingLink, isLocked]);
+  }, [pendingLink, canOpenLink]);
 
   return null;
 }
