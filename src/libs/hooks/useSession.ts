@@ -1,4 +1,5 @@
 import { useContext } from 'react';
+import { useStore } from 'zustand';
 
 import type { Session } from '../session/session';
 import { SessionContext, SessionManagerContext } from '../session/sessionContext';
@@ -16,4 +17,8 @@ export function useSession(): Session {
 
 export function useSessionManager(): SessionManager {
   return useRequiredContext(SessionManagerContext, 'DataProviders');
+}
+
+export function useWasSessionRevoked(): boolean {
+  return useStore(useSessionManager().store, state => state.wasRevoked);
 }

@@ -15,6 +15,8 @@ import { createApiClient, openSession, type Session } from './session';
 interface SessionState {
   isRestored: boolean;
   session: Session | null;
+  /** Whether a 401 ended the last session, rather than an action of the user. */
+  wasRevoked: boolean;
 }
 
 export interface SessionManager {
@@ -30,14 +32,23 @@ export interface SessionManager {
 type RemoveUserData = (services: Services, userId: string) => Promise<void>;
 
 export function createSessionManager(services: Services): SessionManager {
-  const store = createStore<SessionState>(() => ({ isRestored: false, session: null }));
+  const store = createStore<SessionState>(() => ({
+    isRestored: false,
+    session: null,
+    wasRevoked: false,
+  }));
 
   async function startSession(credentials: Credentials): Promise<void> {
-    // A 401 keeps the unsent data, which is sent when the same user signs in again.
     const session: Session = await openSession(services, credentials, () =>
-      endSession(session, [removeCachedData]),
+      endRevokedSession(session),
     );
-    store.setState({ session });
+    store.setState({ session, wasRevoked: false });
+  }
+
+  /** Keeps the unsent data, which is sent when the same user signs in again. */
+  function endRevokedSession(session: Session): Promise<void> {
+    store.setState({ wasRevoked: true });
+    return endSession(session, [removeCachedData]);
   }
 
   async function endSession(session: Session, removals: RemoveUserData[]): Promise<void> {
@@ -86,10 +97,11 @@ export function createSessionManager(services: Services): SessionManager {
       await createApiClient(services, { token: session.token }).delete('/me');
     } catch (error) {
       if (getFailureCode(error) === 'unauthorized') {
-        await endSession(session, [removeCachedData]);
+        await endRevokedSession(session);
       }
       throw error;
     }
+    store.setState({ wasRevoked: false });
     await endSession(session, [removeCachedData, removeUnsentData, removeAppLockSetting]);
   }
 

@@ -4,10 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { InlineError } from '../../components/InlineError';
 import { Logo } from '../../components/Logo';
 import { Screen } from '../../components/Screen';
 import { ScreenBody } from '../../components/ScreenBody';
 import { usePendingLink } from '../../libs/hooks/usePendingLink';
+import { useWasSessionRevoked } from '../../libs/hooks/useSession';
 import { spacing } from '../../libs/theme/metrics';
 import { fonts } from '../../libs/theme/typography';
 import { ColorSchemeContext } from '../../libs/theme/useTheme';
@@ -16,8 +18,9 @@ import type { ScreenProps } from '../../navigation/types';
 import { WelcomeIllustration } from './WelcomeIllustration';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
-  const { t } = useTranslation('onboarding');
+  const { t } = useTranslation(['onboarding', 'errors']);
   const { pendingLink, openLink } = usePendingLink();
+  const wasSessionRevoked = useWasSessionRevoked();
 
   function startWithInviteCode(): void {
     // An invite link without a code waits behind sign-in, then opens Join with an empty field.
@@ -31,6 +34,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
         isFullBleed
         footer={
           <>
+            {wasSessionRevoked && <InlineError message={t('errors:codes.unauthorized')} />}
             <Button
               label={t('welcome.continueWithEmail')}
               onPress={() => navigation.navigate('SignInEmail')}
