@@ -70,3 +70,19 @@ test('a rejected compromise returns the request to pending with both events in i
   await expect(samPhone.getByText('Needs your answer')).toBeVisible();
   await expect(alexPhone.getByText('Waiting for Sam')).toBeVisible();
 });
+
+test('a paused compromise can be accepted only after the pause', async ({
+  alex,
+  sam,
+  openPhone,
+}) => {
+  const request = await alex.createRequest();
+  await sam.transitionRequest(request, 'propose_compromise', COMPROMISE);
+  await sam.transitionRequest(request, 'pause', { durationHours: 72 });
+  const phone = await openPhone(alex, { deepLink: buildRequestLink(request) });
+  await expect(phone.getByRole('button', { name: 'Accept compromise' })).toBeDisabled();
+
+  await phone.pressButton('End pause');
+
+  await expect(phone.getByRole('button', { name: 'Accept compromise' })).toBeEnabled();
+});

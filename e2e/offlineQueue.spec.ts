@@ -3,6 +3,7 @@ import { readBody } from './support/apiClient';
 import { buildRequestLink } from './support/deepLinks';
 import { restartAppAt, waitUntilStored } from './support/deviceSteps';
 import { expect, test } from './support/fixtures';
+import { holdNextResponse } from './support/holdNextResponse';
 import { listOpenRequests } from './support/listOpenRequests';
 import {
   answerRequest,
@@ -116,13 +117,10 @@ test('a request in flight when the app is killed is delivered once after reopeni
   openPhone,
 }) => {
   const phone = await openPhone(alex);
-  const releaseCalls = await phone.faults.holdCalls('POST /requests');
-  await Promise.all([
-    phone.page.waitForRequest('/api/requests'),
-    sendRequest(phone, { title: 'Armchair' }),
-  ]);
-  await phone.closeApp();
-  releaseCalls();
+  const response = await holdNextResponse(phone, '/api/requests');
+  await sendRequest(phone, { title: 'Armchair' });
+  await response.waitForServer();
+  await expect(phone.getByText('Sending…')).toBeVisible();
 
   await phone.restartApp();
 

@@ -1,9 +1,10 @@
-import { resumeApp } from './support/deviceSteps';
+import { NEW_REQUEST_LINK } from './support/deepLinks';
+import { restartAppAndWaitForPush, resumeApp } from './support/deviceSteps';
 import { expect, test } from './support/fixtures';
+import { holdNextResponse } from './support/holdNextResponse';
 import { buildUniqueEmail } from './support/identities';
 import { listOpenRequests } from './support/listOpenRequests';
 import { getHeading } from './support/navigationSteps';
-import type { Phone } from './support/Phone';
 import {
   expectRequestTitles,
   getRequestRow,
@@ -12,20 +13,6 @@ import {
 } from './support/requestSteps';
 import { confirmSettingsAction } from './support/settingsSteps';
 import { signInThroughUi } from './support/signInThroughUi';
-
-/** Resolves once the server has answered the next call to `url`, with a function that delivers it. */
-function holdNextResponse({ page }: Phone, url: string) {
-  return new Promise<() => Promise<void>>(resolve => {
-    page.route(
-      url,
-      async route => {
-        const response = await route.fetch();
-        resolve(() => route.fulfill({ response }));
-      },
-      { times: 1 },
-    );
-  });
-}
 
 test('signing out revokes the session', async ({ alex, openPhone }) => {
   const phone = await openPhone(alex);
@@ -66,6 +53,32 @@ test('"Sign out anyway" discards the unsent request', async ({ alex, sam, openPh
   // The queue is ordered, so the discarded request would arrive before this one.
   await sendRequest(alexPhone, { title: 'Tent' });
   await expectRequestTitles(samPhone, ['Tent']);
+});
+
+test('signing out clears the draft', async ({ alex, openPhone, server }) => {
+  const phone = await openPhone(alex, { deepLink: NEW_REQUEST_LINK });
+  await phone.fillField('What is it?', 'Armchair');
+  await phone.pressButton('Close');
+
+  await confirmSettingsAction(phone, 'Sign out');
+
+  await signInThroughUi(phone, server, alex.email);
+  await phone.pressButton('New Request');
+  await expect(phone.getByLabel('What is it?')).toHaveValue('');
+});
+
+test('a revoked session returns to Welcome without a refresh, and says why', async ({
+  alex,
+  openPhone,
+}) => {
+  const phone = await openPhone();
+  await restartAppAndWaitForPush(phone, alex);
+
+  await alex.api.DELETE('/auth/session');
+
+  await expect(phone.getByRole('alert')).toHaveText(
+    'Your session has ended. Please sign in again.',
+  );
 });
 
 test.describe('after a 401', () => {
@@ -111,15 +124,14 @@ test('a response for the previous user is discarded after another user signs in'
   const robinEmail = buildUniqueEmail('Robin');
   const phone = await openPhone(alex);
   await expect(getHeading(phone, 'Home')).toBeVisible();
-  const [releaseResponse] = await Promise.all([
-    holdNextResponse(phone, '/api/me'),
-    resumeApp(phone),
-  ]);
+  const alexResponse = await holdNextResponse(phone, '/api/me');
+  await resumeApp(phone);
+  await alexResponse.waitForServer();
   await confirmSettingsAction(phone, 'Sign out');
   await signInThroughUi(phone, server, robinEmail);
   await expect(getHeading(phone, 'It takes two')).toBeVisible();
 
-  await releaseResponse();
+  await alexResponse.deliverToApp();
 
   await phone.pressButton('Settings');
   await expect(phone.getByText(robinEmail)).toBeVisible();
