@@ -26,7 +26,7 @@ from fault_injection.verification import (
 from fault_injection.workload import WRITES_PER_REQUEST, CoupleWorkload
 
 COUPLE_COUNT = 16
-WRITES_BETWEEN_FAULTS = 200
+WRITES_BETWEEN_FAULTS = 500
 
 
 def parse_arguments() -> argparse.Namespace:
