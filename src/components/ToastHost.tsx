@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -25,6 +25,8 @@ export function ToastHost(): ReactElement | null {
   const toast = useVisibleToast();
   const { hideToast } = useToast();
   useAnnouncement(toast?.message);
+  // The host unmounts when the user changes, and the next user must not see this one's toast.
+  useEffect(() => hideToast, [hideToast]);
 
   if (toast === null) {
     return null;

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildUnpairedMe } from '../../test/accountFactories';
 import { startFakeClock } from '../../test/clock';
-import { buildCouple, buildMe, buildPairingCouple } from '../../test/factories';
+import { buildCouple, buildMe, buildPairingCouple, buildPushMessage } from '../../test/factories';
 import { renderApp } from '../../test/renderApp';
 import { submitSignInForms } from '../../test/submitSignInForms';
 
@@ -102,4 +102,15 @@ it('returns to Welcome when the session is revoked', async () => {
   await device.connectSocket();
 
   expect(screen.getByRole('heading', { name: 'Twoyes' })).toBeOnTheScreen();
+});
+
+it('removes a user’s toast when their session ends', async () => {
+  const { api, device } = await renderApp();
+  await device.receivePush(buildPushMessage({ type: 'request_created', actorName: 'Sam' }));
+  expect(screen.getByText('Sam has a request for you.')).toBeOnTheScreen();
+  api.failRoute('GET /me', 'unauthorized');
+
+  await device.connectSocket();
+
+  expect(screen.queryByText('Sam has a request for you.')).not.toBeOnTheScreen();
 });
