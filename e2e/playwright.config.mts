@@ -8,6 +8,12 @@ const apiPort = (process.env.E2E_API_PORT ??= String(await getPort()));
 const toolsPort = (process.env.E2E_TOOLS_PORT ??= String(await getPort()));
 const previewPort = (process.env.E2E_PREVIEW_PORT ??= String(await getPort()));
 
+// The headless shell opens a browser context several times faster than the full browser.
+const chromiumPath =
+  process.env.CHROMIUM_PATH ??
+  which.sync('chromium-headless-shell', { nothrow: true }) ??
+  which.sync('chromium');
+
 const serverOptions = {
   cwd: '..',
   // The default, SIGKILL, would leave the temporary database behind.
@@ -26,7 +32,7 @@ export default defineConfig({
     actionTimeout: 20_000,
     baseURL: `http://127.0.0.1:${previewPort}`,
     hasTouch: true,
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+    launchOptions: { executablePath: chromiumPath },
     locale: 'en-US',
     reducedMotion: 'reduce',
     screenshot: 'only-on-failure',
