@@ -1,5 +1,8 @@
+const { version: runtimeVersion } = require('@babel/runtime/package.json');
+
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  // Without the version, Babel copies its newer helpers into every module instead of importing them.
+  presets: [['module:@react-native/babel-preset', { enableBabelRuntime: runtimeVersion }]],
   plugins: [
     // The Intl.PluralRules polyfill uses static class blocks, which the preset does not transform.
     '@babel/plugin-transform-class-static-block',

@@ -8,6 +8,8 @@ const MAX_BUNDLE_BYTES = 4_000_000;
 const OUTPUT_DIRECTORY = 'build/bundles';
 const HERMESC_DIRECTORIES = { darwin: 'osx-bin', linux: 'linux64-bin' };
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORIES[process.platform]}/hermesc`;
+// The flags of React Native's Android release build.
+const HERMESC_FLAGS = ['-w', '-emit-binary', '-O', '-output-source-map'];
 
 function formatSize(byteCount) {
   return `${(byteCount / 1_000_000).toFixed(2)} MB`;
@@ -15,8 +17,14 @@ function formatSize(byteCount) {
 
 function buildBundle(platform) {
   const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.jsbundle`);
-  const options = ['--dev=false', '--entry-file=index.js', `--platform=${platform}`];
-  execFileSync('react-native', ['bundle', ...options, `--bundle-output=${bundlePath}`], {
+  const options = [
+    '--dev=false',
+    '--entry-file=index.js',
+    `--platform=${platform}`,
+    `--bundle-output=${bundlePath}`,
+    `--assets-dest=${path.join(OUTPUT_DIRECTORY, platform)}`,
+  ];
+  execFileSync('react-native', ['bundle', ...options], {
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   return bundlePath;
@@ -24,7 +32,7 @@ function buildBundle(platform) {
 
 function compileBundle(bundlePath) {
   const bytecodePath = `${bundlePath}.hbc`;
-  execFileSync(HERMESC_PATH, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath]);
+  execFileSync(HERMESC_PATH, [...HERMESC_FLAGS, '-out', bytecodePath, bundlePath]);
   return bytecodePath;
 }
 
