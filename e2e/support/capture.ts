@@ -35,7 +35,11 @@ async function checkAccessibility({ page }: Phone, name: string): Promise<void> 
  * Waits for `content`, a text or an element that identifies the state. Then writes pictures of the
  * screen under `npm run screenshots`, or runs axe on it under `npm test`.
  */
-export async function captureScreen(phone: Phone, name: string, content: string | RegExp | Locator): Promise<void> {
+export async function captureScreen(
+  phone: Phone,
+  name: string,
+  content: string | RegExp | Locator,
+): Promise<void> {
   const isText = typeof content === 'string' || content instanceof RegExp;
   await expect((isText ? phone.getByText(content) : content).first()).toBeVisible();
   if (test.info().project.name === 'screenshots') {

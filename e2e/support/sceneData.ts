@@ -37,6 +37,7 @@ export const longestRequest = {
 };
 
 export async function setLongestName(user: ApiUser): Promise<void> {
-  await user.api.PATCH('/me', { body: { displayName: 'Samuel Maximilian Bartholomew Wellington' } });
+  await user.api.PATCH('/me', {
+    body: { displayName: 'Samuel Maximilian Bartholomew Wellington' },
+  });
 }
-
