@@ -9,6 +9,8 @@ from fault_injection.client import RetryingClient
 from fault_injection.verification import RowKey
 from twoyes.auth.sessions import create_token, start_session
 from twoyes.couples.service import create_couple, join_couple, renew_invite
+from twoyes.extensions import db
+from twoyes.notifications.service import delete_couple_notifications
 
 # The event type and the notification type that each write stores.
 ROW_TYPES_BY_WRITE = {
@@ -29,11 +31,13 @@ class Member:
 
 class CoupleWorkload:
     def __init__(self, client: RetryingClient) -> None:
-        """Create and pair two signed-in users. Needs an application context."""
+        """Create a signed-in couple without notifications. Needs an application context."""
         requester = start_session(f"{uuid4()}@example.com")
         responder = start_session(f"{uuid4()}@example.com")
         couple = create_couple(requester.user, "Alex", "USD")
         join_couple(responder.user, "Sam", renew_invite(requester.user).code)
+        delete_couple_notifications(couple.id)
+        db.session.commit()
         self._category_id = couple.categories[0].id
         self._requester = Member(create_token(requester), partner_id=responder.user_id)
         self._responder = Member(create_token(responder), partner_id=requester.user_id)
