@@ -8,7 +8,7 @@ import { renderScreen } from './renderScreen';
 
 const DRAFT_KEY = 'users/alex/draft';
 
-interface NewRequestOptions extends Omit<EnvironmentOptions, 'prepare'> {
+interface NewRequestOptions extends EnvironmentOptions {
   prefill?: RequestPrefill;
   /** The unfinished request that the device has stored. */
   draft?: RequestDraft | null;
@@ -22,8 +22,10 @@ export async function renderNewRequest({
   const view = await renderScreen(NewRequestScreen, {
     ...options,
     params: { prefill },
-    prepare: ({ device }) =>
-      device.storedItems.set(DRAFT_KEY, JSON.stringify({ version: 1, draft })),
+    prepare: environment => {
+      environment.device.storedItems.set(DRAFT_KEY, JSON.stringify({ version: 1, draft }));
+      options.prepare?.(environment);
+    },
   });
   const getStoredDraft = () => JSON.parse(view.device.storedItems.get(DRAFT_KEY) ?? '{}').draft;
   return { ...view, getStoredDraft };

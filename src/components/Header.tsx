@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../libs/theme/metrics';
+import { LARGE_TEXT_SCALE } from '../libs/theme/typography';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Logo } from './Logo';
@@ -28,7 +29,12 @@ export function Header({ title, onBack, onClose, onOpenSettings }: HeaderProps):
       </View>
       <View style={styles.title}>
         {title !== undefined && (
-          <AppText role="heading" variant="headline" isCentered>
+          <AppText
+            role="heading"
+            variant="headline"
+            maxFontSizeMultiplier={LARGE_TEXT_SCALE}
+            isCentered
+          >
             {title}
           </AppText>
         )}

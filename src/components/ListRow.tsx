@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '../libs/hooks/useIsLargeText';
 import type { ColorName } from '../libs/theme/colors';
 import { createThemedStyles } from '../libs/theme/createThemedStyles';
 import { sizes, spacing } from '../libs/theme/metrics';
@@ -29,9 +30,15 @@ export function ListRow({
   trailing,
 }: RowContentProps & { trailing?: ReactNode }): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const valueText = value !== undefined && (
+    <AppText variant="subhead" color="textSecondary" style={!isLargeText && styles.value}>
+      {value}
+    </AppText>
+  );
   return (
     <View style={[styles.row, hasDivider && styles.divider]}>
-      {leading}
+      {!isLargeText && leading}
       <View style={styles.labels}>
         <AppText color={labelColor}>{label}</AppText>
         {description !== undefined && (
@@ -39,12 +46,9 @@ export function ListRow({
             {description}
           </AppText>
         )}
+        {isLargeText && valueText}
       </View>
-      {value !== undefined && (
-        <AppText variant="subhead" color="textSecondary" style={styles.value}>
-          {value}
-        </AppText>
-      )}
+      {!isLargeText && valueText}
       {trailing}
     </View>
   );
@@ -117,7 +121,7 @@ export function RadioRow({ isSelected, onPress, ...content }: RadioRowProps): Re
       role="radio"
       aria-label={content.label}
       aria-checked={isSelected}
-      accessibilityHint={content.description}
+      accessibilityHint={content.value}
       onPress={() => onPress()}
     >
       <ListRow {...content} trailing={indicator} />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../libs/hooks/useIsLargeText';
 import { radii, sizes, spacing } from '../libs/theme/metrics';
 import type { DisplayStatus } from '../libs/theme/statusAppearance';
 import type { BuiltinCategoryKey } from '../types/api.generated';
@@ -33,6 +34,8 @@ export function RequestRow({
   onPress,
 }: RequestRowProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  const lineStyle = isLargeText ? styles.stack : styles.line;
   const statusText = statusLabel ?? t(`status.${status}`);
   return (
     <Touchable
@@ -42,15 +45,19 @@ export function RequestRow({
     >
       <CategoryTile categoryKey={categoryKey} photoUri={photoUri} />
       <View style={styles.lines}>
-        <View style={styles.line}>
-          <AppText variant="bodyStrong" numberOfLines={1} style={styles.title}>
+        <View style={lineStyle}>
+          <AppText
+            variant="bodyStrong"
+            numberOfLines={isLargeText ? 2 : 1}
+            style={!isLargeText && styles.title}
+          >
             {title}
           </AppText>
           <AppText variant="bodyStrong">{amountText}</AppText>
         </View>
-        <View style={styles.line}>
+        <View style={lineStyle}>
           <StatusChip status={status} label={statusText} />
-          <AppText variant="footnote" color="textSecondary" style={styles.date}>
+          <AppText variant="footnote" color="textSecondary" style={!isLargeText && styles.date}>
             {dateText}
           </AppText>
         </View>
@@ -87,6 +94,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     rowGap: 2,
   },
+  stack: { alignItems: 'flex-start' },
   date: { marginLeft: 'auto' },
   title: { flexBasis: 72, flexGrow: 1, flexShrink: 1 },
 });

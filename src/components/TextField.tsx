@@ -10,6 +10,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { Pressable, View, type TextInput } from 'react-native';
 
+import { useIsLargeText } from '../libs/hooks/useIsLargeText';
 import { createThemedStyles } from '../libs/theme/createThemedStyles';
 import { radii, spacing } from '../libs/theme/metrics';
 import { countCharacters } from '../libs/utils/text';
@@ -47,6 +48,7 @@ export function TextField({
   const fieldRef = useRef<View>(null);
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
+  const isLargeText = useIsLargeText();
   const hasError = Boolean(errorMessage);
   const length = countCharacters(inputProps.value);
 
@@ -91,8 +93,9 @@ export function TextField({
             style={inputProps.multiline ? styles.multilineInput : styles.input}
           />
         </Pressable>
-        {accessory}
+        {!isLargeText && accessory}
       </View>
+      {isLargeText && accessory}
       <InlineError message={errorMessage} />
     </View>
   );

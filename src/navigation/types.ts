@@ -14,7 +14,11 @@ export type Answer = Extract<
   'approve' | 'decline' | 'approve_with_conditions' | 'propose_compromise'
 >;
 
-export type RequestPrefill = Partial<Omit<CreateRequestBody, 'id'>> & { photoPath?: string | null };
+/** The initial values of New Request. `id` is that of the request they come from, if any. */
+export interface RequestPrefill extends Partial<CreateRequestBody> {
+  hasPhoto?: boolean;
+  photoPath?: string | null;
+}
 
 export interface HistoryParams {
   /** Set for a past couple only. */

@@ -5,7 +5,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useAndroidBackButton } from '../../libs/hooks/useAndroidBackButton';
+import { useScreenBackButton } from '../../libs/hooks/useAndroidBackButton';
 import { createThemedStyles } from '../../libs/theme/createThemedStyles';
 import { radii, spacing } from '../../libs/theme/metrics';
 import { AppText } from '../AppText';
@@ -48,7 +48,7 @@ export function Sheet({
     onDismissed: onClose,
   });
   const requestClose = hasUnsavedInput ? showDiscardPrompt : slideOut;
-  useAndroidBackButton(requestClose);
+  useScreenBackButton(requestClose);
 
   const actions = isConfirmingDiscard ? (
     <DiscardPrompt onDiscard={slideOut} onKeepEditing={() => setIsConfirmingDiscard(false)} />

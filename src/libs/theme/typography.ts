@@ -35,7 +35,12 @@ export const typography = StyleSheet.create({
 
 export type TextVariant = keyof typeof typography;
 
+export const LARGE_TEXT_SCALE = 1.3;
+const MAX_TEXT_SCALE = 2;
+
 /** Large variants scale less with the system's text size, as both platforms' own titles do. */
 export function getMaxFontScale(variant: TextVariant): number {
-  return ['display', 'largeTitle', 'title', 'overline'].includes(variant) ? 1.3 : 2;
+  return ['display', 'largeTitle', 'title', 'overline'].includes(variant)
+    ? LARGE_TEXT_SCALE
+    : MAX_TEXT_SCALE;
 }

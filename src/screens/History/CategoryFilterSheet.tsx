@@ -5,7 +5,9 @@ import { View } from 'react-native';
 import { CategoryTile } from '../../components/CategoryTile';
 import { IconBadge } from '../../components/IconBadge';
 import { RadioRow } from '../../components/ListRow';
+import { QueryFallback } from '../../components/QueryFallback';
 import { Sheet } from '../../components/Sheet/Sheet';
+import { SkeletonBlock } from '../../components/Skeleton';
 import { useRules } from '../../libs/queries/rules';
 import { sizes } from '../../libs/theme/metrics';
 import type { ScreenProps } from '../../navigation/types';
@@ -17,7 +19,7 @@ export function CategoryFilterSheet({
 }: ScreenProps<'CategoryFilter'>): ReactElement {
   const { t } = useTranslation('history', { keyPrefix: 'category' });
   const applyFilters = useApplyFilters();
-  const categories = useRules(params.coupleId).data?.categories ?? [];
+  const { data: rules, error, refetch } = useRules(params.coupleId);
   return (
     <Sheet title={t('label')} onClose={navigation.goBack}>
       <View role="radiogroup" aria-label={t('label')}>
@@ -27,7 +29,7 @@ export function CategoryFilterSheet({
           isSelected={params.categoryId === undefined}
           onPress={() => applyFilters({ ...params, categoryId: undefined })}
         />
-        {categories.map(({ id, name, builtinKey, archived }) => (
+        {rules?.categories.map(({ id, name, builtinKey, archived }) => (
           <RadioRow
             key={id}
             leading={<CategoryTile categoryKey={builtinKey} size={sizes.rowIcon} />}
@@ -38,6 +40,12 @@ export function CategoryFilterSheet({
           />
         ))}
       </View>
+      {!rules && (
+        <QueryFallback error={error} onRetry={refetch}>
+          <SkeletonBlock height={sizes.rowIcon} />
+          <SkeletonBlock height={sizes.rowIcon} />
+        </QueryFallback>
+      )}
     </Sheet>
   );
 }

@@ -26,7 +26,7 @@ export function HomeNotices(): ReactElement {
     if (action.type !== 'create') {
       return undefined;
     }
-    const prefill = { ...action.body, photoPath: action.photoPath };
+    const prefill = { ...action.body, id: action.requestId, photoPath: action.photoPath };
     return () => navigation.navigate('NewRequest', { prefill });
   }
 

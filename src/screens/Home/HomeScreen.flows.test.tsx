@@ -90,6 +90,16 @@ describe('a request created offline', () => {
     expect(screen.getByLabelText('What is it?')).toHaveDisplayValue('Rain jacket');
   });
 
+  it('loses its notice once it is sent again', async () => {
+    const { api, user } = await createRefusedRequest();
+    api.restoreRoute('POST /requests');
+    await user.press(screen.getByRole('button', { name: 'Edit and send again' }));
+
+    await user.press(screen.getByRole('button', { name: 'Ask Sam' }));
+
+    expect(screen.queryByText(DROPPED_TITLE, { includeHiddenElements: true })).toBeNull();
+  });
+
   it('can be dismissed after the server refused it', async () => {
     const { user } = await createRefusedRequest();
 

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { startFakeClock } from '../../../test/clock';
 import { buildPushMessage } from '../../../test/factories';
@@ -73,4 +74,16 @@ it('keeps typed text while the app is locked', async () => {
   await device.setAppStatus('active');
 
   expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Alexandra');
+});
+
+it('leaves the app on Android’s back button while locked', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  const exitApp = jest.spyOn(BackHandler, 'exitApp');
+  const { device } = await renderApp({ isAppLockEnabled: true });
+  await device.setAppStatus('background');
+
+  addBackListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 });
+
+  expect(exitApp).toHaveBeenCalledTimes(1);
 });

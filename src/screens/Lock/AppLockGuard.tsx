@@ -1,8 +1,9 @@
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
-import { Keyboard, View } from 'react-native';
+import { BackHandler, Keyboard, View } from 'react-native';
 
 import { Logo } from '../../components/Logo';
 import { WindowOverlay } from '../../components/WindowOverlay';
+import { useAndroidBackButton } from '../../libs/hooks/useAndroidBackButton';
 import { useAppLock } from '../../libs/hooks/useAppLock';
 import { createThemedStyles } from '../../libs/theme/createThemedStyles';
 import { LockScreen } from './LockScreen';
@@ -12,6 +13,8 @@ export function AppLockGuard({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles();
   const { isLocked, isCovered } = useAppLock();
   const isHidden = isLocked || isCovered;
+  // The default action would close the screens behind the lock.
+  useAndroidBackButton(BackHandler.exitApp, isLocked);
 
   useEffect(() => {
     if (isLocked) {

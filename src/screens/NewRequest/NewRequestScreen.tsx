@@ -7,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenBody } from '../../components/ScreenBody';
 import { SkeletonBlock } from '../../components/Skeleton';
 import { useRules } from '../../libs/queries/rules';
+import { useDroppedActions } from '../../libs/queue/useDroppedActions';
 import { radii } from '../../libs/theme/metrics';
 import type { ScreenProps } from '../../navigation/types';
 import { RequestForm } from './RequestForm';
@@ -15,6 +16,15 @@ export function NewRequestScreen({ navigation, route }: ScreenProps<'NewRequest'
   const prefill = route.params?.prefill;
   const { t } = useTranslation('newRequest');
   const { data: rules, error, refetch } = useRules();
+  const replacedNotice = useDroppedActions().find(
+    ({ action }) => action.type === 'create' && action.requestId === prefill?.id,
+  );
+
+  function handleQueued(requestId: string): void {
+    replacedNotice?.dismiss();
+    navigation.replace('RequestDetail', { requestId });
+  }
+
   return (
     <Screen header={<Header title={t('title')} onClose={navigation.goBack} />}>
       {rules ? (
@@ -23,7 +33,7 @@ export function NewRequestScreen({ navigation, route }: ScreenProps<'NewRequest'
           key={JSON.stringify(prefill)}
           rules={rules}
           prefill={prefill}
-          onQueued={requestId => navigation.replace('RequestDetail', { requestId })}
+          onQueued={handleQueued}
         />
       ) : (
         <ScreenBody>

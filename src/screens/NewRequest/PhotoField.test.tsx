@@ -81,3 +81,33 @@ it('links a denied permission to the system settings', async () => {
 
   expect(services.linking.openSystemSettings).toHaveBeenCalledTimes(1);
 });
+
+describe('prefilled from a request with a photo', () => {
+  const prefill = { id: 'request-1', title: 'Armchair', hasPhoto: true };
+
+  it('includes a copy of the photo', async () => {
+    await renderNewRequest({ prefill });
+
+    expect(await screen.findByLabelText('Photo')).toHaveProp('source', {
+      uri: expect.stringContaining('file:///users/alex/uploads/'),
+    });
+  });
+
+  it('opens before the photo is downloaded', async () => {
+    await renderNewRequest({
+      prefill,
+      prepare: ({ api }) => api.holdResponses('GET /requests/:id/photo'),
+    });
+
+    expect(screen.getByLabelText('What is it?')).toHaveDisplayValue('Armchair');
+  });
+
+  it('omits a photo that cannot be downloaded', async () => {
+    await renderNewRequest({
+      prefill,
+      prepare: ({ api }) => api.failRoute('GET /requests/:id/photo', 'not_found'),
+    });
+
+    expect(screen.getByRole('button', { name: 'Add a photo' })).toBeOnTheScreen();
+  });
+});

@@ -2,23 +2,25 @@ import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../components/Banner';
 import { Footer } from '../../components/Footer';
 import { FormTextField } from '../../components/FormTextField';
 import { SwitchRow } from '../../components/ListRow';
 import { MutationError } from '../../components/MutationError';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { ScreenBody } from '../../components/ScreenBody';
+import { useIsLargeText } from '../../libs/hooks/useIsLargeText';
 import { useCreateRequest } from '../../libs/queries/requestActions';
 import { maxLengths } from '../../libs/utils/fieldLimits';
 import { getActiveCategories } from '../../libs/utils/getActiveCategories';
 import type { RequestPrefill } from '../../navigation/types';
 import type { Rules } from '../../types/api.generated';
 import { AmountField } from './AmountField';
+import { ApprovalPreviewPanel } from './ApprovalPreviewPanel';
 import { CategoryField } from './CategoryField';
+import { DraftNotice } from './DraftNotice';
 import { PasteLinkButton } from './PasteLinkButton';
 import { PhotoField } from './PhotoField';
-import { SubmitSection } from './SubmitSection';
+import { SubmitButton } from './SubmitButton';
 import { useRequestForm } from './useRequestForm';
 
 interface RequestFormProps {
@@ -33,6 +35,9 @@ export function RequestForm({ rules, prefill, onQueued }: RequestFormProps): Rea
   const { form, isDraftRestored, resetForm, removeDraft } = useRequestForm(categories, prefill);
   const { control, setFocus } = form;
   const createRequest = useCreateRequest();
+  // With large text, a footer that held the preview would leave no room above the keyboard.
+  const isLargeText = useIsLargeText();
+  const previewPanel = <ApprovalPreviewPanel control={control} rules={rules} />;
 
   function handleQueued(requestId: string): void {
     removeDraft();
@@ -43,13 +48,7 @@ export function RequestForm({ rules, prefill, onQueued }: RequestFormProps): Rea
     <>
       <ScreenBody>
         <OfflineBanner message={t('offline')} />
-        {isDraftRestored && (
-          <Banner
-            icon="create-outline"
-            message={t('draftRestored')}
-            action={{ label: t('startOver'), onPress: resetForm }}
-          />
-        )}
+        {isDraftRestored && <DraftNotice onStartOver={resetForm} />}
         <AmountField control={control} onSubmitEditing={() => setFocus('title')} />
         <FormTextField
           control={control}
@@ -96,15 +95,17 @@ export function RequestForm({ rules, prefill, onQueued }: RequestFormProps): Rea
             />
           )}
         />
+        {isLargeText && previewPanel}
       </ScreenBody>
       <Footer>
         <MutationError error={createRequest.error} />
-        <SubmitSection
+        {!isLargeText && previewPanel}
+        <SubmitButton
           control={control}
           rules={rules}
           // It stays busy after success, so that a second tap cannot queue the request twice.
-          isSubmitting={createRequest.isPending || createRequest.isSuccess}
-          onSubmit={form.handleSubmit(values =>
+          isLoading={createRequest.isPending || createRequest.isSuccess}
+          onPress={form.handleSubmit(values =>
             createRequest.mutate(values, { onSuccess: handleQueued }),
           )}
         />

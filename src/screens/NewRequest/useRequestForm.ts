@@ -1,9 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { useAmountFormat } from '../../libs/hooks/useAmountFormat';
 import { useRequestDraft } from '../../libs/hooks/useRequestDraft';
+import { useCopyPhoto } from '../../libs/queries/photos';
 import type { RequestDraft } from '../../libs/session/userStores';
 import { formatAmountInput, type AmountFormat } from '../../libs/utils/formatAmount';
 import type { RequestPrefill } from '../../navigation/types';
@@ -21,6 +22,7 @@ interface RequestFormState {
 /** Starts from `prefill` or the stored draft, and stores every change as the draft. */
 export function useRequestForm(categories: Category[], prefill?: RequestPrefill): RequestFormState {
   const format = useAmountFormat();
+  const copyPhoto = useCopyPhoto();
   const { initialDraft, saveDraft } = useRequestDraft();
   const restoredDraft = prefill ? null : initialDraft;
   const [isDraftRestored, setIsDraftRestored] = useState(restoredDraft !== null);
@@ -42,6 +44,19 @@ export function useRequestForm(categories: Category[], prefill?: RequestPrefill)
       callback: ({ values }) => saveDraft(hasContent(values) ? values : null),
     });
   }, [ownsDraft, saveDraft, subscribe]);
+
+  // The form opens at once, because the photo may have to be downloaded first.
+  const prefillPhoto = useEffectEvent(async (requestId: string) => {
+    const photoPath = await copyPhoto({ id: requestId, hasPhoto: prefill?.hasPhoto ?? false });
+    if (photoPath !== null && form.getValues('photoPath') === null) {
+      form.setValue('photoPath', photoPath);
+    }
+  });
+  useEffect(() => {
+    if (prefill?.id) {
+      prefillPhoto(prefill.id);
+    }
+  }, [prefill?.id]);
 
   function resetForm(): void {
     form.reset(buildDraft({}, format));

@@ -28,7 +28,7 @@ export function ValueComparison({ ruleChange }: { ruleChange: RuleChange }): Rea
   const tone = newValueTones[status];
   const variant =
     Math.max(oldText.length, newText.length) > MAX_TITLE_LENGTH ? 'headline' : 'title';
-  // With enlarged text the values are stacked, so that neither breaks in the middle.
+  // The values only just fit side by side, so any enlarged text size stacks them.
   const isStacked = useWindowDimensions().fontScale > 1;
   return (
     <View style={[styles.comparison, !isStacked && styles.row]}>

@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { LinkButton } from '../../components/LinkButton';
 import { Panel } from '../../components/Panel';
+import { useIsLargeText } from '../../libs/hooks/useIsLargeText';
 import { spacing } from '../../libs/theme/metrics';
 import type { User } from '../../types/api.generated';
 
@@ -16,9 +17,10 @@ interface ProfilePanelProps {
 
 export function ProfilePanel({ user, onEdit }: ProfilePanelProps): ReactElement {
   const { t } = useTranslation('settings');
+  const isLargeText = useIsLargeText();
   return (
     <Panel style={styles.panel}>
-      <Avatar name={user.displayName ?? user.email} isViewer size={52} />
+      {!isLargeText && <Avatar name={user.displayName ?? user.email} isViewer size={52} />}
       <View style={styles.identity}>
         <AppText variant="headline">{user.displayName ?? t('profile.unnamed')}</AppText>
         <AppText variant="footnote" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">

@@ -43,3 +43,11 @@ it('opens Home when the connection returns', async () => {
 
   expect(screen.getByRole('heading', { name: 'Home' })).toBeOnTheScreen();
 });
+
+it('offers to sign out after a failure', async () => {
+  const { user } = await renderApp({ prepare: ({ api }) => api.failRoute('GET /me', 'not_found') });
+
+  await user.press(screen.getByRole('button', { name: 'Sign out' }));
+
+  expect(screen.getByRole('button', { name: 'Continue with email' })).toBeOnTheScreen();
+});

@@ -48,3 +48,14 @@ it('keeps the code of an invite link that opened the app', async () => {
 
   expect(await screen.findByLabelText('Invite code')).toHaveDisplayValue('K7M4QX');
 });
+
+it('opens Pairing for a user who goes back and continues without an invite code', async () => {
+  const { user } = await renderWelcome();
+  await user.press(screen.getByRole('button', { name: 'I have an invite code' }));
+  await user.press(screen.getByRole('button', { name: 'Back' }));
+  await user.press(screen.getByRole('button', { name: 'Continue with email' }));
+
+  await submitSignInForms(user);
+
+  expect(await screen.findByText('It takes two')).toBeOnTheScreen();
+});

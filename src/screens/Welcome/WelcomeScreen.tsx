@@ -17,14 +17,23 @@ import { getInviteLink } from '../../libs/utils/codes';
 import type { ScreenProps } from '../../navigation/types';
 import { WelcomeIllustration } from './WelcomeIllustration';
 
+// It waits behind sign-in like any link, then opens Join with an empty field.
+const EMPTY_INVITE_LINK = getInviteLink('');
+
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation(['onboarding', 'errors']);
-  const { pendingLink, openLink } = usePendingLink();
+  const { pendingLink, openLink, clearPendingLink } = usePendingLink();
   const wasSessionRevoked = useWasSessionRevoked();
 
+  function startWithEmail(): void {
+    if (pendingLink === EMPTY_INVITE_LINK) {
+      clearPendingLink();
+    }
+    navigation.navigate('SignInEmail');
+  }
+
   function startWithInviteCode(): void {
-    // An invite link without a code waits behind sign-in, then opens Join with an empty field.
-    openLink(pendingLink ?? getInviteLink(''));
+    openLink(pendingLink ?? EMPTY_INVITE_LINK);
     navigation.navigate('SignInEmail');
   }
 
@@ -35,10 +44,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
         footer={
           <>
             {wasSessionRevoked && <InlineError message={t('errors:codes.unauthorized')} />}
-            <Button
-              label={t('welcome.continueWithEmail')}
-              onPress={() => navigation.navigate('SignInEmail')}
-            />
+            <Button label={t('welcome.continueWithEmail')} onPress={startWithEmail} />
             <Button
               variant="outline"
               label={t('welcome.haveInviteCode')}

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useErrorToast } from '../../../libs/hooks/useErrorToast';
-import { useCopyPhoto } from '../../../libs/queries/photos';
 import { useStopSending, useTransitionRequest } from '../../../libs/queries/requestActions';
 import { useUnsentRequests } from '../../../libs/queue/useQueuedActions';
 import type { PurchaseRequest } from '../../../types/api.generated';
@@ -11,7 +10,6 @@ import type { DetailAction } from './actionIcons';
 export function useRunAction(request: PurchaseRequest): (action: DetailAction) => void {
   const navigation = useNavigation();
   const showErrorToast = useErrorToast();
-  const copyPhoto = useCopyPhoto();
   const transitionRequest = useTransitionRequest();
   const stopSending = useStopSending(request.id);
   const isUnsent = useUnsentRequests().some(({ id }) => id === request.id);
@@ -33,9 +31,7 @@ export function useRunAction(request: PurchaseRequest): (action: DetailAction) =
           sourceRequestId: request.id,
         });
       case 'ask_again':
-        return navigation.navigate('NewRequest', {
-          prefill: { ...request, photoPath: await copyPhoto(request) },
-        });
+        return navigation.navigate('NewRequest', { prefill: request });
       case 'stop_sending':
         await stopSending.mutateAsync();
         return isUnsent ? navigation.goBack() : undefined;

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Panel } from '../../../components/Panel';
+import { useIsLargeText } from '../../../libs/hooks/useIsLargeText';
 import type { Tone } from '../../../libs/theme/colors';
 import { spacing } from '../../../libs/theme/metrics';
 
@@ -25,10 +26,11 @@ export function OutcomePanel({
   message,
 }: OutcomePanelProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const text = note ? t('quotation', { text: note }) : message;
   return (
     <Panel tone={tone} style={styles.panel}>
-      {leading}
+      {!isLargeText && leading}
       <View style={styles.text}>
         <AppText variant="headline" color={tone} isTabular>
           {title}

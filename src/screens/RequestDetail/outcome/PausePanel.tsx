@@ -18,15 +18,15 @@ const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 
 interface PausePanelProps {
   pauseUntil: string;
-  events: RequestEvent[];
+  /** Undefined until the timeline has loaded. */
+  pauseEvent: RequestEvent | undefined;
 }
 
-export function PausePanel({ pauseUntil, events }: PausePanelProps): ReactElement {
+export function PausePanel({ pauseUntil, pauseEvent }: PausePanelProps): ReactElement {
   const { t } = useTranslation('request', { keyPrefix: 'outcome' });
   const { formatDeadline } = useDateFormatters();
   const endMs = Date.parse(pauseUntil);
   const remainingMs = Math.max(endMs - useNow(), 0);
-  const pauseEvent = events.filter(event => event.type === 'paused').at(-1);
   const remainingFraction = pauseEvent ? remainingMs / (endMs - Date.parse(pauseEvent.at)) : 1;
   return (
     <OutcomePanel

@@ -7,6 +7,7 @@ import { usePartnerName } from '../../../libs/hooks/usePartnerName';
 import { useSession } from '../../../libs/hooks/useSession';
 import type { DisplayedRequestDetail } from '../../../libs/queue/displayedRequest';
 import { formatAmount } from '../../../libs/utils/formatAmount';
+import { findOutcomeEvent } from '../findOutcomeEvent';
 import { AgreementAvatars } from './AgreementAvatars';
 import { CompromisePanel } from './CompromisePanel';
 import { OutcomePanel } from './OutcomePanel';
@@ -24,12 +25,12 @@ export function RequestOutcome({
   const name = usePartnerName(request.coupleId);
   const format = useAmountFormat(request.coupleId);
   const isUnseen = useIsAgreementUnseen(request);
-  const answerNote = request.events?.find(event => event.type === 'answered')?.note;
+  const outcomeEvent = findOutcomeEvent(request);
 
   switch (request.status) {
     case 'paused':
       return request.pauseUntil === null ? null : (
-        <PausePanel pauseUntil={request.pauseUntil} events={request.events ?? []} />
+        <PausePanel pauseUntil={request.pauseUntil} pauseEvent={outcomeEvent} />
       );
     case 'compromise_proposed':
       return <CompromisePanel request={request} />;
@@ -41,7 +42,7 @@ export function RequestOutcome({
           tone="approved"
           leading={<AgreementAvatars coupleId={request.coupleId} isCelebrating={isUnseen} />}
           title={t('agreed')}
-          note={request.conditions ?? request.compromiseNote ?? answerNote}
+          note={request.conditions ?? request.compromiseNote ?? outcomeEvent?.note}
           message={t('agreedWithoutNote')}
         />
       );
@@ -61,7 +62,7 @@ export function RequestOutcome({
           title={
             request.requesterId === userId ? t('partnerDeclined', { name }) : t('viewerDeclined')
           }
-          note={answerNote}
+          note={outcomeEvent?.note}
         />
       );
     default:

@@ -5,7 +5,6 @@ import { Button } from '../../../components/Button';
 import { InlineError } from '../../../components/InlineError';
 import { Sheet } from '../../../components/Sheet/Sheet';
 import { usePartnerName } from '../../../libs/hooks/usePartnerName';
-import { useCopyPhoto } from '../../../libs/queries/photos';
 import type { ScreenProps } from '../../../navigation/types';
 import { useSheetTransition } from './useSheetTransition';
 
@@ -13,14 +12,12 @@ export function WithdrawSheet({ navigation, route }: ScreenProps<'Withdraw'>): R
   const { request } = route.params;
   const { t } = useTranslation('request', { keyPrefix: 'withdraw' });
   const name = usePartnerName();
-  const copyPhoto = useCopyPhoto();
   const { canSubmit, errorMessage, queueTransition } = useSheetTransition(request, 'withdraw');
 
-  async function openPrefilledForm(): Promise<void> {
-    const prefill = { ...request, photoPath: await copyPhoto(request) };
+  function openPrefilledForm(): void {
     // Going back from the new request should not lead through the withdrawn one.
     navigation.popToTop();
-    navigation.navigate('NewRequest', { prefill });
+    navigation.navigate('NewRequest', { prefill: request });
   }
 
   return (

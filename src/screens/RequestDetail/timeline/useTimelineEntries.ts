@@ -7,6 +7,7 @@ import { useSession } from '../../../libs/hooks/useSession';
 import type { DisplayedRequestDetail } from '../../../libs/queue/displayedRequest';
 import { useQueuedActions } from '../../../libs/queue/useQueuedActions';
 import { statusAppearances } from '../../../libs/theme/statusAppearance';
+import { findOutcomeEvent } from '../findOutcomeEvent';
 import { describeEvent, type EventDescription } from './describeEvent';
 
 export interface TimelineEntry extends EventDescription {
@@ -27,10 +28,12 @@ export function useTimelineEntries(request: DisplayedRequestDetail): TimelineEnt
     format: useAmountFormat(request.coupleId),
   };
 
+  const outcomeEvent = findOutcomeEvent(request);
   const eventEntries = (request.events ?? []).map(event => ({
     ...describeEvent(event, context),
     id: event.id,
-    note: event.note,
+    // The outcome panel already shows that event's note.
+    note: event === outcomeEvent ? null : event.note,
     at: event.at,
   }));
   const queuedEntries = queuedActions
