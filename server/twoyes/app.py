@@ -1,10 +1,13 @@
 """The application factory."""
 
+from contextlib import suppress
+from http import HTTPStatus
 from pathlib import Path
 
-from flask import Flask, Response
+from flask import Flask, Response, request
 from jwt import Key
 from sqlalchemy import make_url
+from sqlalchemy.exc import OperationalError
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from twoyes import health
@@ -58,11 +61,15 @@ def create_app(settings: Settings, push_sender: PushSender, file_storage: FileSt
     app = Flask("twoyes", static_folder=None)
     app.json = StrictJSONProvider(app)
     app.config.update(
-        SECRET_KEY=settings.secret_key,
+        # Not Flask's SECRET_KEY, with which it would open a cookie session for every request.
+        HASH_KEY=settings.secret_key,
         MAX_CONTENT_LENGTH=MAX_JSON_BYTES,
         JWT_SECRET_KEY=Key.load(settings.secret_key, "HS256"),
         # Seconds of clock skew between the server that issues a token and the next one to see it.
         JWT_DECODE_LEEWAY=60,
+        # These two claims would only lengthen a token that every request decodes.
+        JWT_COOKIE_CSRF_PROTECT=False,
+        JWT_ENCODE_NBF=False,
     )
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
         app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count
@@ -80,6 +87,7 @@ def create_app(settings: Settings, push_sender: PushSender, file_storage: FileSt
     app.before_request(buffer_json_body)
     app.before_request(authenticate_request)
     app.after_request(_add_default_headers)
+    app.after_request(_commit_read)
     register_error_handlers(app)
     register_blueprints(app)
     return app
@@ -108,6 +116,15 @@ def _init_database(app: Flask, settings: Settings) -> None:
     }
     db.init_app(app)
     migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
+
+
+def _commit_read(response: Response) -> Response:
+    # After the default rollback, psycopg discards all prepared statements of the connection.
+    if request.method == "GET" and response.status_code == HTTPStatus.OK:
+        # The response is complete, so it stays valid if the database has just become unavailable.
+        with suppress(OperationalError):
+            db.session.commit()
+    return response
 
 
 def _add_default_headers(response: Response) -> Response:

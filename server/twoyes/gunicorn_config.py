@@ -3,7 +3,15 @@
 import os
 import resource
 
+from gunicorn.glogging import Logger  # type: ignore[import-untyped]
+
 from twoyes.log_format import LOGGING_CONFIG
+
+
+class LoggerWithoutAccessLog(Logger):  # type: ignore[misc]
+    def access(self, *_request_details: object) -> None:
+        """Skip a line that holds the IP address and the query. request_logging replaces it."""
+
 
 workers = int(os.environ.get("WEB_CONCURRENCY", "2"))
 worker_class = "gevent"
@@ -22,6 +30,7 @@ graceful_timeout = 10
 
 control_socket_disable = True
 logconfig_dict = LOGGING_CONFIG
+logger_class = LoggerWithoutAccessLog
 
 # By default, gevent records where each greenlet was spawned, and a socket has several greenlets.
 os.environ.setdefault("GEVENT_TRACK_GREENLET_TREE", "false")

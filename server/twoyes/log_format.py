@@ -84,7 +84,5 @@ LOGGING_CONFIG: dict[str, Any] = {
     "loggers": {
         "twoyes": {"level": LOG_LEVEL},
         "gunicorn.error": {"level": LOG_LEVEL, "handlers": [], "propagate": True},
-        # Its lines hold IP addresses and query strings; request_logging replaces it.
-        "gunicorn.access": {"level": "WARNING", "handlers": []},
     },
 }

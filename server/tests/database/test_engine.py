@@ -1,9 +1,12 @@
+from unittest.mock import Mock
+
 import pytest
-from sqlalchemy import select, text
+from sqlalchemy import event, select, text
 from sqlalchemy.exc import ProgrammingError
 
 from tests.support.api_client import get_error
 from twoyes.couples.models import Couple
+from twoyes.extensions import db
 
 
 def test_database_error_omits_the_parameters(database):
@@ -42,3 +45,15 @@ def test_lock_timeout_gives_503(couple, sign_in, build_app, database, monkeypatc
         response = requester.create_request()
 
     assert get_error(response) == (503, "service_unavailable")
+
+
+def test_read_commits_so_that_prepared_statements_survive(build_app, sign_in):
+    app = build_app()
+    user = sign_in("robin@example.com", app)
+    record_commit = Mock()
+    with app.app_context():
+        event.listen(db.engine, "commit", record_commit)
+
+    user.get_me()
+
+    assert record_commit.call_count == 1

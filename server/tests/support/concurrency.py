@@ -11,19 +11,20 @@ COUNT_BLOCKED_CONNECTIONS = text("""
     SELECT count(*) FROM pg_stat_activity
     WHERE datname = current_database() AND wait_event_type = 'Lock'
 """)
+HAS_WRITTEN_OR_LOCKED_ROWS = text("SELECT pg_current_xact_id_if_assigned() IS NOT NULL")
 
 
 def run_race(database, first_call, *later_calls):
     """Run each call on its own thread, and return the results in the order of the calls.
 
-    `first_call` is suspended just before its first COMMIT, until each later call has either
-    finished or blocked on a database lock. So `first_call` always wins, and a later call that
-    omits a lock always acts on stale rows.
+    `first_call` is suspended just before it first commits a write, until each later call has
+    either finished or blocked on a database lock. So `first_call` always wins, and a later call
+    that omits a lock always acts on stale rows.
     """
     commit_reached, commit_allowed = Event(), Event()
 
-    def suspend_first_commit(_connection):
-        if not commit_reached.is_set():
+    def suspend_first_commit(connection):
+        if not commit_reached.is_set() and connection.scalar(HAS_WRITTEN_OR_LOCKED_ROWS):
             commit_reached.set()
             commit_allowed.wait()
 

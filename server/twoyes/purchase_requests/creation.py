@@ -69,7 +69,6 @@ def _insert_request(user: User, body: CreateRequestBody) -> PurchaseRequest:
         request.status = RequestStatus.PENDING
         notification_type = NotificationType.REQUEST_CREATED
     db.session.add(request)
-    db.session.flush()
 
     notify_partners(couple, request, notification_type, user)
     db.session.commit()
