@@ -11,7 +11,7 @@ from typing import IO
 
 from dev.environment import SERVER_DIRECTORY
 
-STOP_TIMEOUT_SECONDS = 15
+STOP_TIMEOUT_SECONDS = 60
 CELERY_COMMAND = [sys.executable, "-m", "celery", "--quiet", "--app=twoyes.worker"]
 
 
