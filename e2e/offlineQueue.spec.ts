@@ -3,8 +3,6 @@ import { readBody } from './support/apiClient';
 import { buildRequestLink } from './support/deepLinks';
 import { restartAppAt, waitUntilStored } from './support/deviceSteps';
 import { expect, test } from './support/fixtures';
-import { holdNextResponse } from './support/holdNextResponse';
-import { listOpenRequests } from './support/listOpenRequests';
 import {
   answerRequest,
   expectRequestTitles,
@@ -90,7 +88,7 @@ test('a request whose response is lost is created and announced once', async ({
   await sendRequest(phone, { title: 'Armchair' });
 
   await expect(phone.getByText('Waiting for Sam')).toBeVisible();
-  expect(await listOpenRequests(sam)).toMatchObject([{ title: 'Armchair' }]);
+  expect(await sam.listOpenRequests()).toMatchObject([{ title: 'Armchair' }]);
   expect(await readBody(sam.api.GET('/notifications'))).toMatchObject({
     items: [{ type: 'request_created' }],
   });
@@ -117,7 +115,7 @@ test('a request in flight when the app is killed is delivered once after reopeni
   openPhone,
 }) => {
   const phone = await openPhone(alex);
-  const response = await holdNextResponse(phone, '/api/requests');
+  const response = await phone.faults.holdNextResponse('POST /requests');
   await sendRequest(phone, { title: 'Armchair' });
   await response.waitForServer();
   await expect(phone.getByText('Sending…')).toBeVisible();
@@ -125,7 +123,7 @@ test('a request in flight when the app is killed is delivered once after reopeni
   await phone.restartApp();
 
   await expect(getRequestRow(phone, 'Armchair')).toContainText('Waiting for Sam');
-  expect(await listOpenRequests(sam)).toMatchObject([{ title: 'Armchair' }]);
+  expect(await sam.listOpenRequests()).toMatchObject([{ title: 'Armchair' }]);
 });
 
 test('a request that gets a 503 is sent again when the server recovers', async ({

@@ -1,9 +1,7 @@
 import { NEW_REQUEST_LINK } from './support/deepLinks';
 import { restartAppAndWaitForPush, resumeApp } from './support/deviceSteps';
 import { expect, test } from './support/fixtures';
-import { holdNextResponse } from './support/holdNextResponse';
 import { buildUniqueEmail } from './support/identities';
-import { listOpenRequests } from './support/listOpenRequests';
 import { getHeading } from './support/navigationSteps';
 import {
   expectRequestTitles,
@@ -112,7 +110,7 @@ test.describe('after a 401', () => {
 
     await sendRequest(phone, { title: 'Tent' });
     await expect(phone.getByText('Waiting for Alex')).toBeVisible();
-    expect(await listOpenRequests(sam)).toMatchObject([{ title: 'Tent' }]);
+    expect(await sam.listOpenRequests()).toMatchObject([{ title: 'Tent' }]);
   });
 });
 
@@ -124,7 +122,7 @@ test('a response for the previous user is discarded after another user signs in'
   const robinEmail = buildUniqueEmail('Robin');
   const phone = await openPhone(alex);
   await expect(getHeading(phone, 'Home')).toBeVisible();
-  const alexResponse = await holdNextResponse(phone, '/api/me');
+  const alexResponse = await phone.faults.holdNextResponse('GET /me');
   await resumeApp(phone);
   await alexResponse.waitForServer();
   await confirmSettingsAction(phone, 'Sign out');

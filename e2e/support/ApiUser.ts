@@ -4,6 +4,7 @@ import { DevelopmentServer } from '../../dev/server/DevelopmentServer';
 import type { Credentials } from '../../src/libs/session/credentials';
 import type {
   CreateRequestBody,
+  PurchaseRequest,
   PurchaseRequestDetail,
   RequestAction,
   RuleChange,
@@ -87,6 +88,13 @@ export class ApiUser {
     return readBody(
       this.api.GET('/requests/{request_id}', { params: buildRequestParams(request) }),
     );
+  }
+
+  async listOpenRequests(): Promise<PurchaseRequest[]> {
+    const page = await readBody(
+      this.api.GET('/requests', { params: { query: { state: 'open' } } }),
+    );
+    return page.items;
   }
 
   /** Applies `action` to the current version of `request`. */
