@@ -5,10 +5,11 @@ from contextlib import closing
 import pytest
 import requests
 from sqlalchemy import delete
+from websockets.sync.client import connect
 
 from tests.support.photos import upload_photo
 from tests.support.server_processes import run_api
-from tests.support.socket_client import SocketClient
+from tests.support.socket_client import SocketClient, build_socket_url
 from twoyes.auth.models import AuthSession
 from twoyes.notifications.tasks import push_pending_notifications
 
@@ -35,6 +36,11 @@ def second_api_url(migrated_app, settings):
 def test_socket_without_a_valid_token_is_refused(api_url, auth):
     with closing(SocketClient(api_url, auth)) as socket:
         assert socket.connection_event == UNAUTHORIZED_EVENT
+
+
+def test_offer_of_compression_is_declined(api_url):
+    with connect(build_socket_url(api_url), compression="deflate", proxy=None) as socket:
+        assert "Sec-WebSocket-Extensions" not in socket.response.headers
 
 
 def test_socket_with_a_revoked_token_is_refused(api_url, user, connect_socket):

@@ -19,9 +19,13 @@ EVENT_NAMES_BY_PACKET_TYPE = {
 }
 
 
+def build_socket_url(api_url):
+    return f"{api_url.replace('http', 'ws', 1)}/socket.io/?EIO=4&transport=websocket"
+
+
 class SocketClient:
     def __init__(self, api_url, auth):
-        url = f"{api_url.replace('http', 'ws', 1)}/socket.io/?EIO=4&transport=websocket"
+        url = build_socket_url(api_url)
         self._websocket = websocket.create_connection(url, timeout=TIMEOUT_SECONDS)
         self._websocket.recv()
         self._websocket.send(ENGINE_IO_MESSAGE + packet.Packet(packet.CONNECT, auth).encode())

@@ -1,6 +1,8 @@
 """The Socket.IO endpoint. A client authenticates when it connects, and then only receives."""
 
 import logging
+from collections.abc import Iterable
+from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
 from flask import Flask
 from flask_socketio import SocketIO
@@ -34,3 +36,14 @@ def init_live_updates(
     socketio.on_event("connect", guard.accept_socket)
     socketio.on_event("disconnect", guard.remove_socket)
     app.extensions["socket_publisher"] = Publisher(settings)
+    app.wsgi_app = _decline_socket_compression(app.wsgi_app)  # type: ignore[assignment]
+
+
+def _decline_socket_compression(wsgi_app: WSGIApplication) -> WSGIApplication:
+    """Events are too short to compress, and the compression state takes 100 kB for each socket."""
+
+    def handle_request(environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
+        environ.pop("HTTP_SEC_WEBSOCKET_EXTENSIONS", None)
+        return wsgi_app(environ, start_response)
+
+    return handle_request
