@@ -1,5 +1,6 @@
 """The application factory."""
 
+import os
 from contextlib import suppress
 from http import HTTPStatus
 from pathlib import Path
@@ -21,7 +22,7 @@ from twoyes.auth.sessions import authenticate_token
 from twoyes.config import Settings
 from twoyes.couples import routes as couple_routes
 from twoyes.exports import routes as export_routes
-from twoyes.extensions import db, jwt, migrate
+from twoyes.extensions import db, jwt
 from twoyes.live_updates.server import init_live_updates
 from twoyes.mail import init_mail
 from twoyes.notifications import routes as notification_routes
@@ -77,6 +78,7 @@ def create_app(settings: Settings, push_sender: PushSender, file_storage: FileSt
 
     init_request_logging(app)
     _init_database(app, settings)
+    _init_migrations(app)
     jwt.init_app(app)
     init_mail(app, settings)
     init_task_queue(app, settings)
@@ -115,7 +117,15 @@ def _init_database(app: Flask, settings: Settings) -> None:
         },
     }
     db.init_app(app)
-    migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
+
+
+def _init_migrations(app: Flask) -> None:
+    # gunicorn's workers never migrate, and importing Alembic would add 10 MB to each.
+    if os.environ.get("SERVER_SOFTWARE", "").startswith("gunicorn"):
+        return
+    from flask_migrate import Migrate
+
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
 
 
 def _commit_read(response: Response) -> Response:

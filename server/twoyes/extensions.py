@@ -4,7 +4,6 @@ from datetime import datetime
 from enum import StrEnum
 
 from flask_jwt_extended import JWTManager
-from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import DateTime, Enum, MetaData, Text, orm
 
@@ -31,4 +30,3 @@ class Base(orm.DeclarativeBase):
 # Without expiry on commit, a route serializes what it wrote and does not read it back.
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
 jwt = JWTManager()
-migrate = Migrate()

@@ -7,8 +7,6 @@ from pathlib import Path
 from typing import Protocol
 from urllib.parse import unquote, urlsplit
 
-import boto3
-from botocore.config import Config
 from botocore.exceptions import BotoCoreError, ClientError
 from flask import Flask, current_app
 
@@ -16,15 +14,6 @@ from twoyes.config import Settings
 from twoyes.errors import ServiceUnavailableError
 
 logger = logging.getLogger(__name__)
-
-S3_CONFIG = Config(
-    connect_timeout=2,
-    read_timeout=5,
-    retries={"mode": "standard", "total_max_attempts": 2},
-    # Several S3-compatible stores refuse the checksum trailers that boto3 sends by default.
-    request_checksum_calculation="when_required",
-    response_checksum_validation="when_required",
-)
 
 
 class FileStorageError(ServiceUnavailableError):
@@ -65,9 +54,21 @@ class S3FileStorage:
     """Takes its credentials and region from boto3's standard configuration."""
 
     def __init__(self, bucket: str, key_prefix: str, endpoint_url: str | None) -> None:
+        # Imported here, because they add 8 MB to each process that does not need them.
+        import boto3
+        from botocore.config import Config
+
+        config = Config(
+            connect_timeout=2,
+            read_timeout=5,
+            retries={"mode": "standard", "total_max_attempts": 2},
+            # Several S3-compatible stores refuse the checksum trailers that boto3 sends by default.
+            request_checksum_calculation="when_required",
+            response_checksum_validation="when_required",
+        )
         self._bucket = bucket
         self._key_prefix = key_prefix
-        self._client = boto3.Session().client("s3", endpoint_url=endpoint_url, config=S3_CONFIG)
+        self._client = boto3.Session().client("s3", endpoint_url=endpoint_url, config=config)
 
     def save(self, key: str, content: bytes) -> None:
         with _translate_errors(key):
