@@ -1,3 +1,4 @@
+import { InteractionManager } from 'react-native';
 import { App } from '../../src/App';
 import { saveCredentials } from '../../src/libs/session/credentials';
 import { Device } from '../device/Device';
@@ -6,6 +7,10 @@ import { createPreviewServices } from '../services/createPreviewServices';
 import { buildPhoneUrl, parsePhoneUrl } from './phoneUrl';
 import { SystemBars } from './SystemBars';
 import './phone.css';
+
+// Without a deadline, react-native-web's lists mount further rows in `requestIdleCallback`, which
+// Chromium can postpone indefinitely. With one they use a timer, as they do on a phone.
+InteractionManager.setDeadline(16);
 
 const { credentials, deepLink, deviceName, deviceState } = parsePhoneUrl(location.href);
 // A reload must not repeat the launch options.
