@@ -7,6 +7,7 @@ from flask_jwt_extended import create_access_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
 from sqlalchemy import ColumnElement, bindparam, delete, select, update
+from sqlalchemy.orm import contains_eager
 
 from twoyes.auth.models import AuthSession
 from twoyes.clock import get_current_time
@@ -18,7 +19,12 @@ IDLE_TIMEOUT = timedelta(days=90)
 # Recording every use would turn each read into a write.
 LAST_USED_RESOLUTION = timedelta(days=1)
 
-SELECT_SESSION = select(AuthSession).where(AuthSession.id == bindparam("session_id"))
+SELECT_SESSION = (
+    select(AuthSession)
+    .join(AuthSession.user)
+    .options(contains_eager(AuthSession.user))
+    .where(AuthSession.id == bindparam("session_id"))
+)
 
 
 def start_session(email: str) -> AuthSession:

@@ -4,13 +4,13 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, bindparam, select
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import contains_eager
 
 from twoyes.couples.access import LOCK_PAIRED_COUPLE
 from twoyes.couples.models import Couple
 from twoyes.errors import NotFoundError
 from twoyes.extensions import db
-from twoyes.purchase_requests.models import PurchaseRequest
+from twoyes.purchase_requests.models import PurchaseRequest, RequestEvent
 from twoyes.users.models import Membership, User
 
 IS_VISIBLE_TO_USER = (
@@ -26,8 +26,10 @@ LOCK_COUPLE_OF_REQUEST = LOCK_PAIRED_COUPLE.where(Couple.id == SELECT_COUPLE_ID.
 
 SELECT_REQUESTS = (
     select(PurchaseRequest)
-    .options(joinedload(PurchaseRequest.category, innerjoin=True))
-    .options(joinedload(PurchaseRequest.events))
+    .join(PurchaseRequest.category)
+    .outerjoin(PurchaseRequest.events)
+    .options(contains_eager(PurchaseRequest.category), contains_eager(PurchaseRequest.events))
+    .order_by(RequestEvent.position)
     .execution_options(populate_existing=True)
 )
 SELECT_REQUEST = SELECT_REQUESTS.where(HAS_REQUEST_ID)
