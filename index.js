@@ -1,7 +1,6 @@
 // Hermes has neither crypto.getRandomValues nor Intl.PluralRules.
 import 'react-native-get-random-values';
-import '@formatjs/intl-pluralrules/polyfill-force.js';
-import '@formatjs/intl-pluralrules/locale-data/en.js';
+import 'intl-pluralrules';
 
 import { AppRegistry } from 'react-native';
 

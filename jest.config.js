@@ -2,13 +2,7 @@
 process.env.TZ = 'America/Los_Angeles';
 
 // Name prefixes of the packages that publish ES modules or untranspiled source.
-const TRANSFORMED_PACKAGES = [
-  'react-native',
-  '@react-native',
-  '@react-navigation',
-  '@formatjs',
-  'uuid',
-];
+const TRANSFORMED_PACKAGES = ['react-native', '@react-native', '@react-navigation', 'uuid'];
 
 module.exports = {
   preset: '@react-native/jest-preset',

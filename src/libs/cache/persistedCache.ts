@@ -1,5 +1,5 @@
 import { matchQuery, noop, type Query, type QueryClient } from '@tanstack/react-query';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { Unsubscribe } from '../../services/subscription';
 import { parseStoredText, type StorageItem } from '../storage/storageItem';
@@ -15,18 +15,18 @@ const MAX_CACHE_LENGTH = 600_000;
 /** Batches the responses that arrive together into one write. */
 const WRITE_DELAY_MS = 50;
 
-const cachedQuerySchema = z.object({
-  queryKey: z.array(z.unknown()).readonly(),
-  data: z.unknown(),
-  updatedAt: z.number(),
+const cachedQuerySchema = v.object({
+  queryKey: v.pipe(v.array(v.unknown()), v.readonly()),
+  data: v.unknown(),
+  updatedAt: v.number(),
 });
 
-const storedCacheSchema = z.object({
-  version: z.literal(CACHE_VERSION),
-  queries: z.array(cachedQuerySchema),
+const storedCacheSchema = v.object({
+  version: v.literal(CACHE_VERSION),
+  queries: v.array(cachedQuerySchema),
 });
 
-type CachedQuery = z.infer<typeof cachedQuerySchema>;
+type CachedQuery = v.InferOutput<typeof cachedQuerySchema>;
 
 export async function restoreQueryCache(
   queryClient: QueryClient,

@@ -6,23 +6,24 @@ import {
   createTextSchema,
   optionalLinkSchema,
 } from './fieldSchemas';
+import { parseField } from './parseField';
 
 const dollars = { locale: 'en-US', currency: 'USD', currencyExponent: 2 };
 
 it('accepts text of exactly the maximum number of code points', () => {
-  expect(createTextSchema(80).safeParse('🎁'.repeat(80)).success).toBe(true);
+  expect(parseField(createTextSchema(80), '🎁'.repeat(80)).errorMessage).toBeUndefined();
 });
 
 it('refuses text of one more code point', () => {
-  const { error } = createTextSchema(80).safeParse('🎁'.repeat(81));
+  const { errorMessage } = parseField(createTextSchema(80), '🎁'.repeat(81));
 
-  expect(error?.issues[0]?.message).toBe('Use at most 80 characters.');
+  expect(errorMessage).toBe('Use at most 80 characters.');
 });
 
 it('treats whitespace as missing text', () => {
-  const { error } = createRequiredTextSchema(80, 'Enter a title.').safeParse('  ');
+  const { errorMessage } = parseField(createRequiredTextSchema(80, 'Enter a title.'), '  ');
 
-  expect(error?.issues[0]?.message).toBe('Enter a title.');
+  expect(errorMessage).toBe('Enter a title.');
 });
 
 it.each([
@@ -33,25 +34,28 @@ it.each([
   ['1.250', 'Use at most 2 decimals.'],
   ['1000000.00', 'The amount can be at most $999,999.99.'],
 ])('names the cause for the amount "%s"', (input, expected) => {
-  const { error } = createAmountSchema(dollars).safeParse(input);
+  const { errorMessage } = parseField(createAmountSchema(dollars), input);
 
-  expect(error?.issues[0]?.message).toBe(expected);
+  expect(errorMessage).toBe(expected);
 });
 
 it('converts an empty optional amount to undefined', () => {
-  expect(createOptionalAmountSchema(dollars).parse(' ')).toBeUndefined();
+  expect(parseField(createOptionalAmountSchema(dollars), ' ')).toStrictEqual({ value: undefined });
 });
 
 it('accepts zero as a limit', () => {
-  expect(createLimitSchema(dollars).parse('$0.00')).toBe(0);
+  expect(parseField(createLimitSchema(dollars), '$0.00')).toEqual({ value: 0 });
 });
 
-it('converts an empty link to undefined', () => {
-  expect(optionalLinkSchema.parse('')).toBeUndefined();
+it('converts an empty link to null', () => {
+  expect(parseField(optionalLinkSchema, '')).toEqual({ value: null });
 });
 
 it('refuses a link of more than 2,048 characters', () => {
-  const { error } = optionalLinkSchema.safeParse(`https://shop.example/${'a'.repeat(2048)}`);
+  const { errorMessage } = parseField(
+    optionalLinkSchema,
+    `https://shop.example/${'a'.repeat(2048)}`,
+  );
 
-  expect(error?.issues[0]?.message).toBe('A link can have at most 2048 characters.');
+  expect(errorMessage).toBe('A link can have at most 2048 characters.');
 });

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as v from 'valibot';
 
 import { i18n } from '../i18n/i18n';
 import { MAX_AMOUNT_MINOR, maxLengths } from '../utils/fieldLimits';
@@ -9,19 +9,27 @@ import { countCharacters } from '../utils/text';
 
 const EXAMPLE_AMOUNT_MINOR = 1250;
 
+/** Converts the text of a field to a `Value`. */
+type FieldSchema<Value> = v.GenericSchema<string, Value>;
+
+const trimmedTextSchema = v.pipe(v.string(), v.trim());
+
 /** Trimmed text of at most `maxLength` code points. It may be empty. */
-export function createTextSchema(maxLength: number): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .refine(
+export function createTextSchema(maxLength: number): FieldSchema<string> {
+  return v.pipe(
+    trimmedTextSchema,
+    v.check(
       text => countCharacters(text) <= maxLength,
       i18n.t('validation.textTooLong', { maxLength }),
-    );
+    ),
+  );
 }
 
-export function createRequiredTextSchema(maxLength: number, missingMessage: string): z.ZodString {
-  return createTextSchema(maxLength).min(1, missingMessage);
+export function createRequiredTextSchema(
+  maxLength: number,
+  missingMessage: string,
+): FieldSchema<string> {
+  return v.pipe(createTextSchema(maxLength), v.nonEmpty(missingMessage));
 }
 
 export const displayNameSchema = createRequiredTextSchema(
@@ -30,60 +38,56 @@ export const displayNameSchema = createRequiredTextSchema(
 );
 
 /** Converts the typed text to minor units. */
-export function createAmountSchema(format: AmountFormat): z.ZodType<number, string> {
-  return z.string().transform((text, context) => convertAmount(text, format, context));
+export function createAmountSchema(format: AmountFormat): FieldSchema<number> {
+  return v.pipe(
+    v.string(),
+    v.rawTransform(context => convertAmount(context, format)),
+  );
 }
 
 /** Converts the typed text to minor units, and an empty field to undefined. */
-export function createOptionalAmountSchema(
-  format: AmountFormat,
-): z.ZodType<number | undefined, string> {
-  return z
-    .string()
-    .trim()
-    .transform((text, context) => (text === '' ? undefined : convertAmount(text, format, context)));
+export function createOptionalAmountSchema(format: AmountFormat): FieldSchema<number | undefined> {
+  return v.pipe(
+    trimmedTextSchema,
+    v.rawTransform(context =>
+      context.dataset.value === '' ? undefined : convertAmount(context, format),
+    ),
+  );
 }
 
 /** Converts the typed text to minor units, and also accepts zero. */
-export function createLimitSchema(format: AmountFormat): z.ZodType<number, string> {
-  return z
-    .string()
-    .transform((text, context) =>
-      parseAmount(text, format).error === 'zero' ? 0 : convertAmount(text, format, context),
-    );
+export function createLimitSchema(format: AmountFormat): FieldSchema<number> {
+  return v.pipe(
+    v.string(),
+    v.rawTransform(context => {
+      const isZero = parseAmount(context.dataset.value, format).error === 'zero';
+      return isZero ? 0 : convertAmount(context, format);
+    }),
+  );
 }
 
-function convertAmount(text: string, format: AmountFormat, context: z.RefinementCtx): number {
-  const { amountMinor, error } = parseAmount(text, format);
+function convertAmount(context: v.RawTransformContext<string>, format: AmountFormat): number {
+  const { amountMinor, error } = parseAmount(context.dataset.value, format);
   if (error === undefined) {
     return amountMinor;
   }
-  context.addIssue(
-    i18n.t(`validation.amount.${error}`, {
-      currency: format.currency,
-      decimalCount: format.currencyExponent,
-      example: formatAmountInput(EXAMPLE_AMOUNT_MINOR, format),
-      maximum: formatAmount(MAX_AMOUNT_MINOR, format),
-    }),
-  );
-  return z.NEVER;
+  const message = i18n.t(`validation.amount.${error}`, {
+    currency: format.currency,
+    decimalCount: format.currencyExponent,
+    example: formatAmountInput(EXAMPLE_AMOUNT_MINOR, format),
+    maximum: formatAmount(MAX_AMOUNT_MINOR, format),
+  });
+  context.addIssue({ message });
+  return context.NEVER;
 }
 
-/** Converts the typed text to an http(s) URL, and an empty field to undefined. */
-export const optionalLinkSchema = z
-  .string()
-  .trim()
-  .transform((text, context) => {
-    if (text === '') {
-      return undefined;
-    }
-    const link = parseLink(text);
-    if (link === null) {
-      context.addIssue(i18n.t('validation.link.invalid'));
-      return z.NEVER;
-    }
-    if (countCharacters(link) > maxLengths.link) {
-      context.addIssue(i18n.t('validation.link.tooLong', { maxLength: maxLengths.link }));
-    }
-    return link;
-  });
+/** Converts the typed text to an http(s) URL, and an empty field to null. */
+export const optionalLinkSchema: FieldSchema<string | null> = v.pipe(
+  trimmedTextSchema,
+  v.check(text => text === '' || parseLink(text) !== null, i18n.t('validation.link.invalid')),
+  v.transform(parseLink),
+  v.check(
+    link => link === null || countCharacters(link) <= maxLengths.link,
+    i18n.t('validation.link.tooLong', { maxLength: maxLengths.link }),
+  ),
+);

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { openPersistedStore, type PersistedStore } from '../storage/persistedStore';
 import type { GetUserItem } from '../storage/userData';
@@ -7,18 +7,18 @@ import type { GetUserItem } from '../storage/userData';
 // They are independent of the API types, so that an API change fails the type check in
 // sendAction.ts instead of changing the format.
 
-const newRequestSchema = z.object({
-  title: z.string(),
-  amountMinor: z.number(),
-  categoryId: z.string(),
-  link: z.string().nullable(),
-  reason: z.string().nullable(),
-  manual: z.boolean(),
+const newRequestSchema = v.object({
+  title: v.string(),
+  amountMinor: v.number(),
+  categoryId: v.string(),
+  link: v.nullable(v.string()),
+  reason: v.nullable(v.string()),
+  manual: v.boolean(),
 });
 
-const transitionSchema = z.object({
-  version: z.number(),
-  action: z.enum([
+const transitionSchema = v.object({
+  version: v.number(),
+  action: v.picklist([
     'approve',
     'decline',
     'approve_with_conditions',
@@ -30,47 +30,52 @@ const transitionSchema = z.object({
     'withdraw',
     'mark_bought',
   ]),
-  note: z.string().nullish(),
-  compromiseAmountMinor: z.number().nullish(),
-  durationHours: z.literal([1, 24, 72]).optional(),
+  note: v.nullish(v.string()),
+  compromiseAmountMinor: v.nullish(v.number()),
+  durationHours: v.optional(v.picklist([1, 24, 72])),
 });
 
-const baseActionSchema = z.object({
+const baseActionSchema = v.object({
   /** The idempotency key of a transition or a comment. That of a new request is `requestId`. */
-  id: z.string(),
-  coupleId: z.string(),
-  requestId: z.string(),
-  requestTitle: z.string(),
-  queuedAt: z.string(),
+  id: v.string(),
+  coupleId: v.string(),
+  requestId: v.string(),
+  requestTitle: v.string(),
+  queuedAt: v.string(),
 });
 
-const queuedActionSchema = z.discriminatedUnion('type', [
-  baseActionSchema.extend({
-    type: z.literal('create'),
+const queuedActionSchema = v.variant('type', [
+  v.object({
+    ...baseActionSchema.entries,
+    type: v.literal('create'),
     body: newRequestSchema,
-    photoPath: z.string().nullable(),
+    photoPath: v.nullable(v.string()),
   }),
-  baseActionSchema.extend({ type: z.literal('transition'), body: transitionSchema }),
-  baseActionSchema.extend({ type: z.literal('comment'), body: z.object({ note: z.string() }) }),
-  baseActionSchema.extend({ type: z.literal('photo'), photoPath: z.string() }),
+  v.object({ ...baseActionSchema.entries, type: v.literal('transition'), body: transitionSchema }),
+  v.object({
+    ...baseActionSchema.entries,
+    type: v.literal('comment'),
+    body: v.object({ note: v.string() }),
+  }),
+  v.object({ ...baseActionSchema.entries, type: v.literal('photo'), photoPath: v.string() }),
 ]);
 
-const droppedActionSchema = z.object({ action: queuedActionSchema, failureCode: z.string() });
+const droppedActionSchema = v.object({ action: queuedActionSchema, failureCode: v.string() });
 
-const queueSchema = z.object({
-  version: z.literal(1),
+const queueSchema = v.object({
+  version: v.literal(1),
   /** Oldest first. */
-  actions: z.array(queuedActionSchema),
+  actions: v.array(queuedActionSchema),
   /** Actions that the server refused, kept until the user dismisses their notice. */
-  droppedActions: z.array(droppedActionSchema),
+  droppedActions: v.array(droppedActionSchema),
 });
 
-export type NewRequest = z.infer<typeof newRequestSchema>;
-export type Transition = z.infer<typeof transitionSchema>;
-export type BaseAction = z.infer<typeof baseActionSchema>;
-export type QueuedAction = z.infer<typeof queuedActionSchema>;
+export type NewRequest = v.InferOutput<typeof newRequestSchema>;
+export type Transition = v.InferOutput<typeof transitionSchema>;
+export type BaseAction = v.InferOutput<typeof baseActionSchema>;
+export type QueuedAction = v.InferOutput<typeof queuedActionSchema>;
 export type CreateAction = Extract<QueuedAction, { type: 'create' }>;
-export type QueueStore = PersistedStore<z.infer<typeof queueSchema>>;
+export type QueueStore = PersistedStore<v.InferOutput<typeof queueSchema>>;
 
 export function openQueueStore(getUserItem: GetUserItem): Promise<QueueStore> {
   return openPersistedStore({

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { Services } from '../../services/services';
 import { parseStoredText } from '../storage/storageItem';
@@ -10,7 +10,7 @@ export interface Credentials {
 
 const TOKEN_OWNER_KEY = 'tokenOwner';
 
-const tokenOwnerSchema = z.object({ version: z.literal(1), userId: z.string() });
+const tokenOwnerSchema = v.object({ version: v.literal(1), userId: v.string() });
 
 export async function loadCredentials(services: Services): Promise<Credentials | null> {
   const storedText = await services.keyValueStorage.getItem(TOKEN_OWNER_KEY);
@@ -26,7 +26,7 @@ export async function loadCredentials(services: Services): Promise<Credentials |
 
 /** Writes the owner last, so that an interruption never pairs a token with the wrong user. */
 export async function saveCredentials(services: Services, credentials: Credentials): Promise<void> {
-  const owner: z.infer<typeof tokenOwnerSchema> = { version: 1, userId: credentials.userId };
+  const owner: v.InferOutput<typeof tokenOwnerSchema> = { version: 1, userId: credentials.userId };
   await services.keyValueStorage.removeItem(TOKEN_OWNER_KEY);
   await services.tokenStorage.setToken(credentials.token);
   await services.keyValueStorage.setItem(TOKEN_OWNER_KEY, JSON.stringify(owner));

@@ -1,34 +1,37 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { openQueueStore, type QueueStore } from '../queue/queueStore';
 import { openPersistedStore, type PersistedStore } from '../storage/persistedStore';
 import type { GetUserItem } from '../storage/userData';
 
-const appLockSchema = z.object({ version: z.literal(1), isEnabled: z.boolean() });
+const appLockSchema = v.object({ version: v.literal(1), isEnabled: v.boolean() });
 
-const requestDraftSchema = z.object({
-  title: z.string(),
-  amount: z.string(),
-  categoryId: z.string(),
-  reason: z.string(),
-  link: z.string(),
-  manual: z.boolean(),
-  photoPath: z.string().nullable(),
+const requestDraftSchema = v.object({
+  title: v.string(),
+  amount: v.string(),
+  categoryId: v.string(),
+  reason: v.string(),
+  link: v.string(),
+  manual: v.boolean(),
+  photoPath: v.nullable(v.string()),
 });
 
-const storedDraftSchema = z.object({ version: z.literal(1), draft: requestDraftSchema.nullable() });
+const storedDraftSchema = v.object({
+  version: v.literal(1),
+  draft: v.nullable(requestDraftSchema),
+});
 
-const readNotificationsSchema = z.object({ version: z.literal(1), ids: z.array(z.string()) });
+const readNotificationsSchema = v.object({ version: v.literal(1), ids: v.array(v.string()) });
 
 /** The New Request form as typed, valid or not. */
-export type RequestDraft = z.infer<typeof requestDraftSchema>;
+export type RequestDraft = v.InferOutput<typeof requestDraftSchema>;
 
 /** What the device stores for one user, besides the query cache. */
 export interface UserStores {
-  appLock: PersistedStore<z.infer<typeof appLockSchema>>;
-  draft: PersistedStore<z.infer<typeof storedDraftSchema>>;
+  appLock: PersistedStore<v.InferOutput<typeof appLockSchema>>;
+  draft: PersistedStore<v.InferOutput<typeof storedDraftSchema>>;
   queue: QueueStore;
-  readNotifications: PersistedStore<z.infer<typeof readNotificationsSchema>>;
+  readNotifications: PersistedStore<v.InferOutput<typeof readNotificationsSchema>>;
 }
 
 export async function openUserStores(getUserItem: GetUserItem): Promise<UserStores> {

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { openPersistedStore } from './persistedStore';
 
@@ -7,7 +7,7 @@ async function openStore(storedText: string | null = null) {
     readText: async () => storedText,
     writeText: jest.fn().mockResolvedValue(undefined),
   };
-  const schema = z.object({ count: z.number() });
+  const schema = v.object({ count: v.number() });
   return { item, store: await openPersistedStore({ item, schema, defaultState: { count: 0 } }) };
 }
 

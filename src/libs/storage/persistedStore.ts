@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand';
 
 import { parseStoredText, type StorageItem } from './storageItem';
@@ -13,7 +13,7 @@ export interface PersistedStore<State> extends Omit<StoreApi<State>, 'setState'>
 
 interface PersistedStoreOptions<State> {
   item: StorageItem;
-  schema: z.ZodType<State>;
+  schema: v.GenericSchema<unknown, State>;
   defaultState: State;
   /** Receives stored text that does not match `schema`, before an update can replace it. */
   onUnreadable?(storedText: string): Promise<void>;

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import * as v from 'valibot';
 
 /** One key of the key-value storage. */
 export interface StorageItem {
@@ -9,10 +9,10 @@ export interface StorageItem {
 /** Returns null if `storedText` is missing, is not JSON or does not match `schema`. */
 export function parseStoredText<Value>(
   storedText: string | null,
-  schema: z.ZodType<Value>,
+  schema: v.GenericSchema<unknown, Value>,
 ): Value | null {
   try {
-    return storedText === null ? null : schema.parse(JSON.parse(storedText));
+    return storedText === null ? null : v.parse(schema, JSON.parse(storedText));
   } catch {
     return null;
   }

@@ -8,6 +8,7 @@ import { InlineError } from '../../components/InlineError';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { SearchField } from '../../components/SearchField';
 import { createTextSchema } from '../../libs/forms/fieldSchemas';
+import { parseField } from '../../libs/forms/parseField';
 import { spacing } from '../../libs/theme/metrics';
 import { maxLengths } from '../../libs/utils/fieldLimits';
 import type { HistoryParams } from '../../navigation/types';
@@ -37,8 +38,8 @@ export function HistoryBrowser({
   const [outcome, setOutcome] = useState<Outcome>('all');
   const [search, setSearch] = useState('');
   const [searchFieldKey, setSearchFieldKey] = useState(0);
-  const parsedSearch = searchSchema.safeParse(search);
-  const filters = buildHistoryFilters(outcome, parsedSearch.data ?? '', params);
+  const parsedSearch = parseField(searchSchema, search);
+  const filters = buildHistoryFilters(outcome, parsedSearch.value ?? '', params);
   const isFiltered = Object.values(filters).some(value => value !== undefined);
 
   function clearFilters(): void {
@@ -65,7 +66,7 @@ export function HistoryBrowser({
     <>
       <View style={styles.search}>
         <SearchField key={searchFieldKey} label={t('search')} onSearch={setSearch} />
-        <InlineError message={parsedSearch.error?.issues[0]?.message} />
+        <InlineError message={parsedSearch.errorMessage} />
       </View>
       <OutcomeTabs selectedOutcome={outcome} onSelect={setOutcome} />
       <HistoryList

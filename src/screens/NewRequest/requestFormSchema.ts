@@ -1,5 +1,5 @@
 import type { Control } from 'react-hook-form';
-import * as z from 'zod';
+import * as v from 'valibot';
 
 import {
   createAmountSchema,
@@ -21,23 +21,23 @@ export type RequestFormControl = Control<RequestDraft, unknown, RequestFormOutpu
 export function createRequestFormSchema(
   format: AmountFormat,
   categories: Category[],
-): z.ZodType<RequestFormOutput, RequestDraft> {
+): v.GenericSchema<RequestDraft, RequestFormOutput> {
   const isSelectable = (categoryId: string): boolean =>
     categories.some(({ id }) => id === categoryId);
-  return z
-    .object({
+  return v.pipe(
+    v.object({
       amount: createAmountSchema(format),
       title: createRequiredTextSchema(maxLengths.title, i18n.t('newRequest:titleMissing')),
-      categoryId: z.string().refine(isSelectable, i18n.t('newRequest:categoryMissing')),
+      categoryId: v.pipe(v.string(), v.check(isSelectable, i18n.t('newRequest:categoryMissing'))),
       reason: createTextSchema(maxLengths.reason),
       link: optionalLinkSchema,
-      manual: z.boolean(),
-      photoPath: z.string().nullable(),
-    })
-    .transform(({ amount, reason, link, ...values }) => ({
+      manual: v.boolean(),
+      photoPath: v.nullable(v.string()),
+    }),
+    v.transform(({ amount, reason, ...values }) => ({
       ...values,
       amountMinor: amount,
       reason: reason || null,
-      link: link ?? null,
-    }));
+    })),
+  );
 }

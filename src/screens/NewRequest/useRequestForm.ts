@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import type { UseFormReturn } from 'react-hook-form';
 
+import { useSchemaForm } from '../../libs/forms/useSchemaForm';
 import { useAmountFormat } from '../../libs/hooks/useAmountFormat';
 import { useRequestDraft } from '../../libs/hooks/useRequestDraft';
 import { useCopyPhoto } from '../../libs/queries/photos';
@@ -29,10 +29,10 @@ export function useRequestForm(categories: Category[], prefill?: RequestPrefill)
   // A prefill can be opened again from its source, so it never replaces another unfinished request.
   const ownsDraft = !prefill || initialDraft === null;
 
-  const form = useForm({
-    resolver: zodResolver(createRequestFormSchema(format, categories)),
-    defaultValues: restoredDraft ?? buildDraft(prefill ?? {}, format),
-  });
+  const form = useSchemaForm(
+    createRequestFormSchema(format, categories),
+    restoredDraft ?? buildDraft(prefill ?? {}, format),
+  );
   const { subscribe } = form;
 
   useEffect(() => {

@@ -1,8 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod';
+import * as v from 'valibot';
 
 import { Button } from '../../components/Button';
 import { DisplayNameField } from '../../components/DisplayNameField';
@@ -12,13 +10,14 @@ import { Screen } from '../../components/Screen';
 import { ScreenBody } from '../../components/ScreenBody';
 import { ScreenIntro } from '../../components/ScreenIntro';
 import { displayNameSchema } from '../../libs/forms/fieldSchemas';
+import { useSchemaForm } from '../../libs/forms/useSchemaForm';
 import { useServices } from '../../libs/hooks/useServices';
 import { useCreateCouple } from '../../libs/queries/couples';
 import { useMe } from '../../libs/queries/me';
 import type { ScreenProps } from '../../navigation/types';
 import { CurrencyField } from './CurrencyField';
 
-const schema = z.object({ displayName: displayNameSchema });
+const schema = v.object({ displayName: displayNameSchema });
 
 export function CreateCoupleScreen({
   navigation,
@@ -28,9 +27,8 @@ export function CreateCoupleScreen({
   const { locale } = useServices();
   const currency = route.params?.currency ?? locale.getCurrencyCode();
   const createCouple = useCreateCouple();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(schema),
-    defaultValues: { displayName: useMe().data?.user.displayName ?? '' },
+  const { control, handleSubmit } = useSchemaForm(schema, {
+    displayName: useMe().data?.user.displayName ?? '',
   });
   const submitForm = handleSubmit(({ displayName }) =>
     createCouple.mutate({ displayName, currency }),

@@ -1,8 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, type ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod';
+import * as v from 'valibot';
 
 import { Button } from '../../components/Button';
 import { CodeInput } from '../../components/CodeInput';
@@ -12,6 +11,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenBody } from '../../components/ScreenBody';
 import { ScreenIntro } from '../../components/ScreenIntro';
 import { displayNameSchema } from '../../libs/forms/fieldSchemas';
+import { useSchemaForm } from '../../libs/forms/useSchemaForm';
 import { useErrorMessage } from '../../libs/hooks/useErrorMessage';
 import { i18n } from '../../libs/i18n/i18n';
 import { useJoinCouple } from '../../libs/queries/couples';
@@ -19,8 +19,8 @@ import { useMe } from '../../libs/queries/me';
 import { CODE_LENGTH, parseInviteCode } from '../../libs/utils/codes';
 import type { ScreenProps } from '../../navigation/types';
 
-const schema = z.object({
-  code: z.string().length(CODE_LENGTH, i18n.t('onboarding:join.incomplete')),
+const schema = v.object({
+  code: v.pipe(v.string(), v.length(CODE_LENGTH, i18n.t('onboarding:join.incomplete'))),
   displayName: displayNameSchema,
 });
 
@@ -29,9 +29,9 @@ export function JoinCoupleScreen({ navigation, route }: ScreenProps<'JoinCouple'
   const { t } = useTranslation('onboarding');
   const getErrorMessage = useErrorMessage();
   const joinCouple = useJoinCouple();
-  const { control, handleSubmit, setError, setFocus, setValue } = useForm({
-    resolver: zodResolver(schema),
-    defaultValues: { code: linkedCode, displayName: useMe().data?.user.displayName ?? '' },
+  const { control, handleSubmit, setError, setFocus, setValue } = useSchemaForm(schema, {
+    code: linkedCode,
+    displayName: useMe().data?.user.displayName ?? '',
   });
   const { field: codeField, fieldState: codeState } = useController({ control, name: 'code' });
 

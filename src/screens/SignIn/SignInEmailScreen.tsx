@@ -1,8 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod';
+import * as v from 'valibot';
 
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
@@ -10,6 +8,7 @@ import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { ScreenBody } from '../../components/ScreenBody';
 import { ScreenIntro } from '../../components/ScreenIntro';
+import { useSchemaForm } from '../../libs/forms/useSchemaForm';
 import { useErrorMessage } from '../../libs/hooks/useErrorMessage';
 import { i18n } from '../../libs/i18n/i18n';
 import { useRequestCode } from '../../libs/queries/auth';
@@ -19,18 +18,20 @@ import { getFailureCode } from '../../services/apiError';
 // Catches typing errors only. The server applies the full rules.
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
 
-const schema = z.object({
-  email: z.string().trim().toLowerCase().regex(EMAIL_PATTERN, i18n.t('onboarding:email.invalid')),
+const schema = v.object({
+  email: v.pipe(
+    v.string(),
+    v.trim(),
+    v.toLowerCase(),
+    v.regex(EMAIL_PATTERN, i18n.t('onboarding:email.invalid')),
+  ),
 });
 
 export function SignInEmailScreen({ navigation }: ScreenProps<'SignInEmail'>): ReactElement {
   const { t } = useTranslation('onboarding');
   const getErrorMessage = useErrorMessage();
   const requestCode = useRequestCode();
-  const { control, handleSubmit, setError } = useForm({
-    resolver: zodResolver(schema),
-    defaultValues: { email: '' },
-  });
+  const { control, handleSubmit, setError } = useSchemaForm(schema, { email: '' });
 
   function showError(error: Error): void {
     const isInvalid = getFailureCode(error) === 'validation_failed';

@@ -7,6 +7,7 @@ import { ChoiceGroup, ChoiceTile } from '../../../components/ChoiceTile';
 import { InlineError } from '../../../components/InlineError';
 import { Sheet } from '../../../components/Sheet/Sheet';
 import { createTextSchema } from '../../../libs/forms/fieldSchemas';
+import { parseField } from '../../../libs/forms/parseField';
 import { useDateFormatters } from '../../../libs/hooks/useDateFormatters';
 import { useNow } from '../../../libs/hooks/useNow';
 import { maxLengths } from '../../../libs/utils/fieldLimits';
@@ -30,7 +31,7 @@ export function PauseSheet({ navigation, route }: ScreenProps<'Pause'>): ReactEl
   const nowMs = useNow();
   const [durationHours, setDurationHours] = useState<(typeof DURATIONS)[number]['hours']>(24);
   const [note, setNote] = useState('');
-  const parsedNote = noteSchema.safeParse(note);
+  const parsedNote = parseField(noteSchema, note);
   const { canSubmit, errorMessage, queueTransition } = useSheetTransition(
     route.params.request,
     'pause',
@@ -44,7 +45,7 @@ export function PauseSheet({ navigation, route }: ScreenProps<'Pause'>): ReactEl
 
   function confirmPause(): void {
     queueTransition(
-      { action: 'pause', durationHours, note: parsedNote.data || undefined },
+      { action: 'pause', durationHours, note: parsedNote.value || undefined },
       navigation.goBack,
     );
   }
@@ -60,7 +61,7 @@ export function PauseSheet({ navigation, route }: ScreenProps<'Pause'>): ReactEl
           <InlineError message={errorMessage} />
           <Button
             label={t('submit', { duration: formatPauseDuration(durationHours) })}
-            isDisabled={!parsedNote.success || !canSubmit}
+            isDisabled={parsedNote.errorMessage !== undefined || !canSubmit}
             onPress={confirmPause}
           />
         </>
@@ -81,7 +82,7 @@ export function PauseSheet({ navigation, route }: ScreenProps<'Pause'>): ReactEl
       <NoteField
         label={t('note')}
         value={note}
-        errorMessage={parsedNote.error?.issues[0]?.message}
+        errorMessage={parsedNote.errorMessage}
         starterPhrases={t('phrases', { returnObjects: true })}
         onChangeText={setNote}
       />

@@ -1,12 +1,11 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod';
+import * as v from 'valibot';
 
 import { FormSheet } from '../../../components/FormSheet';
 import { FormTextField } from '../../../components/FormTextField';
 import { createRequiredTextSchema } from '../../../libs/forms/fieldSchemas';
+import { useSchemaForm } from '../../../libs/forms/useSchemaForm';
 import { usePartnerName } from '../../../libs/hooks/usePartnerName';
 import { i18n } from '../../../libs/i18n/i18n';
 import { useCommentOnRequest } from '../../../libs/queries/requestActions';
@@ -14,7 +13,7 @@ import { maxLengths } from '../../../libs/utils/fieldLimits';
 import type { ScreenProps } from '../../../navigation/types';
 import { useQuestionTitle } from '../useQuestionTitle';
 
-const schema = z.object({
+const schema = v.object({
   note: createRequiredTextSchema(maxLengths.note, i18n.t('request:question.missing')),
 });
 
@@ -24,10 +23,7 @@ export function QuestionSheet({ navigation, route }: ScreenProps<'Question'>): R
   const title = useQuestionTitle(request);
   const name = usePartnerName();
   const addComment = useCommentOnRequest();
-  const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(schema),
-    defaultValues: { note: '' },
-  });
+  const { control, formState, handleSubmit } = useSchemaForm(schema, { note: '' });
   const submitForm = handleSubmit(({ note }) =>
     addComment.mutate({ request, note }, { onSuccess: () => navigation.goBack() }),
   );

@@ -1,8 +1,11 @@
+import * as v from 'valibot';
+
 import {
   createOptionalAmountSchema,
   createRequiredTextSchema,
   createTextSchema,
 } from '../../../libs/forms/fieldSchemas';
+import { parseField } from '../../../libs/forms/parseField';
 import { i18n } from '../../../libs/i18n/i18n';
 import type { Transition } from '../../../libs/queue/queueStore';
 import { maxLengths } from '../../../libs/utils/fieldLimits';
@@ -37,23 +40,26 @@ export function validateAnswer(
     answer === 'approve_with_conditions' || answer === 'propose_compromise'
       ? createRequiredTextSchema(maxLengths.note, t(`noteMissing.${answer}`, { name: partnerName }))
       : createTextSchema(maxLengths.note);
-  const amountSchema = createOptionalAmountSchema(format).refine(
-    amountMinor => amountMinor === undefined || amountMinor < requestedAmountMinor,
-    t('amountTooHigh', { amount: formatAmount(requestedAmountMinor, format) }),
+  const amountSchema = v.pipe(
+    createOptionalAmountSchema(format),
+    v.check(
+      amountMinor => amountMinor === undefined || amountMinor < requestedAmountMinor,
+      t('amountTooHigh', { amount: formatAmount(requestedAmountMinor, format) }),
+    ),
   );
 
-  const parsedNote = noteSchema.safeParse(note);
-  const parsedAmount = amountSchema.safeParse(answer === 'propose_compromise' ? amount : '');
-  const isValid = answer !== undefined && parsedNote.success && parsedAmount.success;
+  const parsedNote = parseField(noteSchema, note);
+  const parsedAmount = parseField(amountSchema, answer === 'propose_compromise' ? amount : '');
+  const isValid = answer !== undefined && !parsedNote.errorMessage && !parsedAmount.errorMessage;
   return {
     transition: isValid
       ? {
           action: answer,
-          note: parsedNote.data || undefined,
-          compromiseAmountMinor: parsedAmount.data,
+          note: parsedNote.value || undefined,
+          compromiseAmountMinor: parsedAmount.value,
         }
       : null,
-    noteError: parsedNote.error?.issues[0]?.message,
-    amountError: parsedAmount.error?.issues[0]?.message,
+    noteError: parsedNote.errorMessage,
+    amountError: parsedAmount.errorMessage,
   };
 }

@@ -1,18 +1,17 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod';
+import * as v from 'valibot';
 
 import { FormSheet } from '../../../components/FormSheet';
 import { FormTextField } from '../../../components/FormTextField';
 import { createRequiredTextSchema } from '../../../libs/forms/fieldSchemas';
+import { useSchemaForm } from '../../../libs/forms/useSchemaForm';
 import { i18n } from '../../../libs/i18n/i18n';
 import { maxLengths } from '../../../libs/utils/fieldLimits';
 import type { ScreenProps } from '../../../navigation/types';
 import { useProposalSheet } from './useProposalSheet';
 
-const schema = z.object({
+const schema = v.object({
   text: createRequiredTextSchema(maxLengths.agreement, i18n.t('rules:agreements.missing')),
 });
 
@@ -22,10 +21,7 @@ export function AddAgreementSheet({
 }: ScreenProps<'AddAgreement'>): ReactElement {
   const { t } = useTranslation('rules', { keyPrefix: 'agreements' });
   const { proposeChange, sheetProps } = useProposalSheet();
-  const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(schema),
-    defaultValues: { text: params?.text ?? '' },
-  });
+  const { control, formState, handleSubmit } = useSchemaForm(schema, { text: params?.text ?? '' });
   const submitForm = handleSubmit(({ text }) =>
     proposeChange({
       kind: 'agreement_add',

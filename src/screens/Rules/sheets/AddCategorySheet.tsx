@@ -1,18 +1,17 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod';
+import * as v from 'valibot';
 
 import { FormSheet } from '../../../components/FormSheet';
 import { FormTextField } from '../../../components/FormTextField';
 import { createRequiredTextSchema } from '../../../libs/forms/fieldSchemas';
+import { useSchemaForm } from '../../../libs/forms/useSchemaForm';
 import { usePartnerName } from '../../../libs/hooks/usePartnerName';
 import { i18n } from '../../../libs/i18n/i18n';
 import { maxLengths } from '../../../libs/utils/fieldLimits';
 import { useProposalSheet } from './useProposalSheet';
 
-const schema = z.object({
+const schema = v.object({
   name: createRequiredTextSchema(maxLengths.categoryName, i18n.t('rules:categories.missing')),
 });
 
@@ -20,10 +19,7 @@ export function AddCategorySheet(): ReactElement {
   const { t } = useTranslation('rules', { keyPrefix: 'categories' });
   const name = usePartnerName();
   const { proposeChange, sheetProps } = useProposalSheet();
-  const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(schema),
-    defaultValues: { name: '' },
-  });
+  const { control, formState, handleSubmit } = useSchemaForm(schema, { name: '' });
   const submitForm = handleSubmit(payload => proposeChange({ kind: 'category_add', payload }));
 
   return (

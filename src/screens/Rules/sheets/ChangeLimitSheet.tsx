@@ -1,14 +1,13 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod';
+import * as v from 'valibot';
 
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { FormSheet } from '../../../components/FormSheet';
 import { FormTextField } from '../../../components/FormTextField';
 import { createLimitSchema } from '../../../libs/forms/fieldSchemas';
+import { useSchemaForm } from '../../../libs/forms/useSchemaForm';
 import { useAmountFormat } from '../../../libs/hooks/useAmountFormat';
 import { usePartnerName } from '../../../libs/hooks/usePartnerName';
 import { useRules } from '../../../libs/queries/rules';
@@ -21,10 +20,10 @@ export function ChangeLimitSheet(): ReactElement {
   const format = useAmountFormat();
   const { data: rules } = useRules();
   const { proposeChange, sheetProps } = useProposalSheet();
-  const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(z.object({ limit: createLimitSchema(format) })),
-    defaultValues: { limit: '' },
-  });
+  const { control, formState, handleSubmit } = useSchemaForm(
+    v.object({ limit: createLimitSchema(format) }),
+    { limit: '' },
+  );
   const submitForm = handleSubmit(({ limit }) =>
     proposeChange({ kind: 'limit', payload: { approvalLimitMinor: limit } }),
   );

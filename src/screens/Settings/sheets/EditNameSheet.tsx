@@ -1,23 +1,21 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod';
+import * as v from 'valibot';
 
 import { DisplayNameField } from '../../../components/DisplayNameField';
 import { FormSheet } from '../../../components/FormSheet';
 import { displayNameSchema } from '../../../libs/forms/fieldSchemas';
+import { useSchemaForm } from '../../../libs/forms/useSchemaForm';
 import { useMe, useUpdateMe } from '../../../libs/queries/me';
 import type { ScreenProps } from '../../../navigation/types';
 
-const schema = z.object({ displayName: displayNameSchema });
+const schema = v.object({ displayName: displayNameSchema });
 
 export function EditNameSheet({ navigation }: ScreenProps<'EditName'>): ReactElement {
   const { t } = useTranslation('settings');
   const updateMe = useUpdateMe();
-  const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(schema),
-    defaultValues: { displayName: useMe().data?.user.displayName ?? '' },
+  const { control, formState, handleSubmit } = useSchemaForm(schema, {
+    displayName: useMe().data?.user.displayName ?? '',
   });
   const submitForm = handleSubmit(values =>
     updateMe.mutate(values, { onSuccess: () => navigation.goBack() }),
