@@ -61,3 +61,9 @@ test('joining a couple', async ({ createUser, openPhone }) => {
   await phone.goOffline();
   await captureScreen(phone, 'pairing-offline', /Pairing needs a connection/);
 });
+
+test('a revoked session', async ({ alex, openPhone }) => {
+  const phone = await openPhone(alex);
+  await alex.api.DELETE('/auth/session');
+  await captureScreen(phone, 'session-ended', /^Your session has ended/);
+});

@@ -32,7 +32,7 @@ def leave_couple(user: User) -> None:
     if couple.status is CoupleStatus.ACTIVE:
         _dissolve_couple(couple, user)
     else:
-        # A couple that nobody joined has no history to keep.
+        # A couple with one member has no history to keep.
         announce_change(ResourceType.COUPLE, couple.id, couple.member_ids)
         delete_couple(couple)
     db.session.commit()

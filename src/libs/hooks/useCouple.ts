@@ -24,6 +24,12 @@ export function useCouple(coupleId?: string): CoupleDetails {
   return details;
 }
 
+/** False while the cached account lacks `coupleId`, as after pairing on another device. */
+export function useHasCouple(coupleId: string | undefined): boolean {
+  const { data: me } = useMe();
+  return me !== undefined && getCoupleDetails(me, coupleId) !== undefined;
+}
+
 function getCoupleDetails(me: Me, coupleId = me.couple?.id): CoupleDetails | undefined {
   const couple = [me.couple, ...me.pastCouples].find(other => other && other.id === coupleId);
   const viewer = couple?.members.find(member => member.id === me.user.id);

@@ -209,3 +209,9 @@ describe('updates', () => {
     expect(api.getCalls('POST /notifications/read')).toEqual([]);
   });
 });
+
+it('shows a skeleton for a request of a couple that the cached account lacks', async () => {
+  await renderRequestDetail(buildRequest({ coupleId: 'newer-couple' }));
+
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+});

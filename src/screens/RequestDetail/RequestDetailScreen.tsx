@@ -6,6 +6,7 @@ import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { ScreenBody } from '../../components/ScreenBody';
 import { SkeletonBlock } from '../../components/Skeleton';
+import { useHasCouple } from '../../libs/hooks/useCouple';
 import { useRefresh } from '../../libs/hooks/useRefresh';
 import { useMarkResourceRead } from '../../libs/queries/notifications';
 import { useRequest } from '../../libs/queries/requests';
@@ -27,12 +28,13 @@ export function RequestDetailScreen({
   const query = useRequest(requestId);
   const { data: request, error } = query;
   const refresh = useRefresh(query);
+  const hasCouple = useHasCouple(request?.coupleId);
   useMarkResourceRead(request?.id);
   const droppedActionCards = useDroppedActions(requestId).map(notice => (
     <DroppedActionCard key={notice.action.id} notice={notice} />
   ));
 
-  if (!request) {
+  if (!request || !hasCouple) {
     return (
       <Screen header={<Header onBack={navigation.goBack} />}>
         <ScreenBody>

@@ -7,6 +7,7 @@ import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { ScreenBody } from '../../components/ScreenBody';
 import { SkeletonBlock } from '../../components/Skeleton';
+import { useHasCouple } from '../../libs/hooks/useCouple';
 import { useRefresh } from '../../libs/hooks/useRefresh';
 import { useMarkResourceRead } from '../../libs/queries/notifications';
 import { useRuleChange } from '../../libs/queries/ruleChanges';
@@ -19,7 +20,7 @@ export function RuleChangeScreen({ navigation, route }: ScreenProps<'RuleChange'
   const { ruleChangeId } = route.params;
   const { t } = useTranslation('rules');
   const query = useRuleChange(ruleChangeId);
-  const { data: ruleChange, error } = query;
+  const ruleChange = useHasCouple(query.data?.coupleId) ? query.data : undefined;
   const refresh = useRefresh(query);
   useMarkResourceRead(ruleChange?.id);
   return (
@@ -36,7 +37,7 @@ export function RuleChangeScreen({ navigation, route }: ScreenProps<'RuleChange'
         {ruleChange ? (
           <RuleChangeSummary ruleChange={ruleChange} />
         ) : (
-          <QueryFallback error={error} onRetry={refresh}>
+          <QueryFallback error={query.error} onRetry={refresh}>
             <SkeletonBlock height={160} borderRadius={radii.card} />
             <SkeletonBlock height={96} borderRadius={radii.card} />
           </QueryFallback>
