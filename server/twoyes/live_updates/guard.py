@@ -8,6 +8,7 @@ from uuid import UUID
 
 from flask import Flask, request
 from flask_socketio import SocketIO, disconnect, join_room
+from greenlet import greenlet
 from socketio import exceptions  # type: ignore[import-untyped]
 from sqlalchemy.exc import SQLAlchemyError
 
@@ -44,7 +45,9 @@ class SocketGuard:
         """Add a new socket to the rooms of its user and its session, or refuse it."""
         token = str(auth.get("token")) if isinstance(auth, dict) else ""
         try:
-            session = self._authenticate_token(token)
+            # A greenlet keeps the stack memory that it has once used, and the current one lives as
+            # long as the socket. So the deep calls of the ORM run on another.
+            session = greenlet(self._load_session).switch(token)
         except SQLAlchemyError as error:
             logger.exception("authenticating a socket failed")
             raise exceptions.ConnectionRefusedError(ErrorCode.SERVICE_UNAVAILABLE) from error
@@ -61,6 +64,10 @@ class SocketGuard:
 
     def remove_socket(self, _reason: str) -> None:
         self._tokens_by_socket_id.pop(_get_socket_id(), None)
+
+    def _load_session(self, token: str) -> AuthenticatedSession | None:
+        with self._app.app_context():
+            return self._authenticate_token(token)
 
     def _reauthenticate_sockets(self) -> None:
         """Cover a `disconnect_session` message that was lost while Redis was unavailable."""
