@@ -19,8 +19,10 @@ def serialize_page(
     rows: list[RequestRow], next_cursor: str | None, viewer: User
 ) -> schemas.PurchaseRequestPage:
     page = schemas.PurchaseRequestPage(items=rows, next_cursor=next_cursor)
-    for item in page.items:
-        _set_available_actions(item, viewer)
+    # All items of a page belong to one couple.
+    if page.items and not _is_read_only(page.items[0], viewer):
+        for item in page.items:
+            _set_available_actions(item, viewer)
     return page
 
 
@@ -33,8 +35,6 @@ def serialize_request(
 
 
 def _set_available_actions(item: schemas.PurchaseRequest, viewer: User) -> None:
-    if _is_read_only(item, viewer):
-        return
     role = get_role(viewer.id, item.requester_id)
     item.available_actions = get_available_actions(item.status, role, bought=item.bought)
 
