@@ -14,6 +14,8 @@ export function useBottomPadding(): number {
 /**
  * Fills the window and keeps `children` above the keyboard. Android needs this as much as iOS,
  * because the keyboard does not resize an edge-to-edge window.
+ *
+ * It ignores a keyboard that is open when it mounts, so dismiss that one before navigating.
  */
 export function KeyboardAvoider({ children }: PropsWithChildren): ReactElement {
   // The keyboard covers the home bar, so it may also cover the padding that clears the home bar.

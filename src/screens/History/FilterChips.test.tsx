@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { startFakeClock } from '../../../test/clock';
 import type { EnvironmentOptions } from '../../../test/environment';
@@ -135,4 +136,13 @@ it('applies the same filter again after "Clear filters"', async () => {
   await selectFilter('Category', 'Travel');
 
   expect(screen.getByRole('button', { name: 'Category, Travel' })).toBeOnTheScreen();
+});
+
+it.each(['Category', 'Month'])('dismisses the keyboard when the %s sheet opens', async name => {
+  const { user } = await renderHistoryTab();
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+  await user.press(screen.getByRole('button', { name }));
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });

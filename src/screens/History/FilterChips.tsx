@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { Chip, ChipRow } from '../../components/Chip';
 import { useDateFormatters } from '../../libs/hooks/useDateFormatters';
@@ -14,17 +15,24 @@ export function FilterChips({ params }: { params: HistoryParams }): ReactElement
   const category = useRules(params.coupleId).data?.categories.find(
     ({ id }) => id === params.categoryId,
   );
+
+  function openSheet(routeName: 'CategoryFilter' | 'MonthFilter'): void {
+    // On Android the search field keeps its focus below a sheet, and its keyboard would cover it.
+    Keyboard.dismiss();
+    navigation.navigate(routeName, params);
+  }
+
   return (
     <ChipRow aria-label={t('filters')}>
       <FilterChip
         label={t('category.label')}
         value={category?.name}
-        onPress={() => navigation.navigate('CategoryFilter', params)}
+        onPress={() => openSheet('CategoryFilter')}
       />
       <FilterChip
         label={t('month.label')}
         value={params.monthStart && formatMonth(params.monthStart)}
-        onPress={() => navigation.navigate('MonthFilter', params)}
+        onPress={() => openSheet('MonthFilter')}
       />
     </ChipRow>
   );

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { startFakeClock } from '../../../test/clock';
 import { renderScreen } from '../../../test/renderScreen';
@@ -29,6 +30,16 @@ it('opens the code screen once the code is sent', async () => {
   await user.press(getSubmitButton());
 
   expect(getCurrentRoute()).toEqual({ name: 'SignInCode', params: { email: 'alex@example.com' } });
+});
+
+it('dismisses the keyboard before the code screen opens', async () => {
+  const { api, user } = await renderWithEmail();
+  api.holdResponses('POST /auth/code');
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await user.press(getSubmitButton());
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
 it('submits with the return key', async () => {

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import * as v from 'valibot';
 
 import { Button } from '../../components/Button';
@@ -38,12 +39,14 @@ export function SignInEmailScreen({ navigation }: ScreenProps<'SignInEmail'>): R
     setError('email', { message: isInvalid ? t('email.invalid') : getErrorMessage(error) });
   }
 
-  const submitForm = handleSubmit(({ email }) =>
+  const submitForm = handleSubmit(({ email }) => {
+    // The code screen would not avoid a keyboard that is already open when it mounts.
+    Keyboard.dismiss();
     requestCode.mutate(
       { email },
       { onSuccess: () => navigation.navigate('SignInCode', { email }), onError: showError },
-    ),
-  );
+    );
+  });
 
   return (
     <Screen
