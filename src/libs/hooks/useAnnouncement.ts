@@ -1,11 +1,15 @@
-import { useEffect } from 'react';
+import { createContext, useContext, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
+
+/** Provide true to defer the announcements of a hidden subtree, which `aria-hidden` does not. */
+export const AnnouncementsMutedContext = createContext(false);
 
 /** Has the screen reader speak `message` when it appears or changes. */
 export function useAnnouncement(message: string | null | undefined): void {
+  const isMuted = useContext(AnnouncementsMutedContext);
   useEffect(() => {
-    if (message) {
+    if (message && !isMuted) {
       AccessibilityInfo.announceForAccessibility(message);
     }
-  }, [message]);
+  }, [message, isMuted]);
 }

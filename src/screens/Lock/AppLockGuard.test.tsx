@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 
 import { startFakeClock } from '../../../test/clock';
 import { buildPushMessage } from '../../../test/factories';
 import { renderApp } from '../../../test/renderApp';
+import { storeUnsentRequest } from '../../../test/storeUnsentRequest';
 
 beforeEach(startFakeClock);
 
@@ -62,6 +63,39 @@ it('renders no toast for a notification while locked', async () => {
   expect(
     screen.queryByText('Sam answered your request.', { includeHiddenElements: true }),
   ).not.toBeOnTheScreen();
+});
+
+describe('the notice of a request that is refused while the app is locked', () => {
+  const announceForAccessibility = jest.mocked(AccessibilityInfo.announceForAccessibility);
+
+  function renderRefusedRequest() {
+    announceForAccessibility.mockClear();
+    return renderApp({
+      isAppLockEnabled: true,
+      device: { authenticationResult: 'cancelled' },
+      prepare: environment => {
+        storeUnsentRequest(environment);
+        environment.api.failRoute('POST /requests', 'couple_not_active');
+      },
+    });
+  }
+
+  it('is not announced', async () => {
+    await renderRefusedRequest();
+
+    expect(announceForAccessibility).not.toHaveBeenCalled();
+  });
+
+  it('is announced after unlocking', async () => {
+    const { device, user } = await renderRefusedRequest();
+    device.state.authenticationResult = 'success';
+
+    await user.press(screen.getByRole('button', { name: 'Unlock' }));
+
+    expect(announceForAccessibility).toHaveBeenCalledWith(
+      'Your request “Rain jacket” wasn’t sent. This couple is no longer active.',
+    );
+  });
 });
 
 it('keeps typed text while the app is locked', async () => {

@@ -4,6 +4,7 @@ import { BackHandler, Keyboard, View } from 'react-native';
 import { Logo } from '../../components/Logo';
 import { WindowOverlay } from '../../components/WindowOverlay';
 import { useAndroidBackButton } from '../../libs/hooks/useAndroidBackButton';
+import { AnnouncementsMutedContext } from '../../libs/hooks/useAnnouncement';
 import { useAppLock } from '../../libs/hooks/useAppLock';
 import { createThemedStyles } from '../../libs/theme/createThemedStyles';
 import { LockScreen } from './LockScreen';
@@ -29,7 +30,7 @@ export function AppLockGuard({ children }: PropsWithChildren): ReactElement {
         collapsable={false}
         style={[styles.content, isHidden && styles.hidden]}
       >
-        {children}
+        <AnnouncementsMutedContext value={isLocked}>{children}</AnnouncementsMutedContext>
       </View>
       {isHidden && (
         <WindowOverlay isModal>
