@@ -1,5 +1,5 @@
 import type { ReactElement, Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { getMaxFontScale, typography, type TextVariant } from '../libs/theme/typography';
 import { useTheme } from '../libs/theme/useTheme';
@@ -25,7 +25,9 @@ export function AppTextInput({
       keyboardAppearance={colorScheme}
       maxFontSizeMultiplier={getMaxFontScale(variant)}
       placeholderTextColor={colors.textSecondary}
-      selectionColor={colors.accent}
+      // iOS makes the colour translucent, and also uses it for the cursor.
+      selectionColor={Platform.OS === 'ios' ? colors.accent : colors.textSelection}
+      selectionHandleColor={colors.accent}
       style={[styles.input, { color: colors.text, fontFamily, fontSize, letterSpacing }, style]}
       {...inputProps}
     />

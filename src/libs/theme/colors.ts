@@ -28,6 +28,7 @@ const lightPalette = {
   errorTint: '#FDECEA',
   artHighlight: 'rgba(255, 255, 255, 0.36)',
   backdrop: 'rgba(0, 0, 0, 0.45)',
+  textSelection: 'rgba(228, 118, 15, 0.35)',
   shadow: 'rgba(42, 42, 42, 0.08)',
   shadowStrong: 'rgba(42, 42, 42, 0.22)',
   black: '#000000',

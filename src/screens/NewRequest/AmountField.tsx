@@ -78,5 +78,6 @@ const styles = StyleSheet.create({
   },
   inputFrame: { flexShrink: 1 },
   invisibleCopy: { opacity: 0, paddingRight: spacing.sm },
-  input: { height: '100%', position: 'absolute', width: '100%' },
+  // Yoga would resolve a percentage height against the row, which is taller than the frame.
+  input: { bottom: 0, position: 'absolute', top: 0, width: '100%' },
 });
