@@ -59,6 +59,7 @@ export function ChipRow({ role = 'group', ...rowProps }: ChipRowProps): ReactEle
       horizontal
       role={role}
       keyboardShouldPersistTaps="handled"
+      scrollsToTop={false}
       showsHorizontalScrollIndicator={false}
       style={styles.row}
       contentContainerStyle={styles.rowContent}

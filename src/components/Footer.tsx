@@ -19,6 +19,8 @@ export function Footer({ hasDivider = false, children }: FooterProps): ReactElem
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
+      // A tap on the iOS status bar does nothing if more than one scroll view accepts it.
+      scrollsToTop={false}
       style={[styles.footer, { maxHeight }, hasDivider && styles.divider]}
       contentContainerStyle={[styles.content, { paddingBottom }]}
     >

@@ -1,4 +1,4 @@
-import { createContext, useRef, type ReactElement } from 'react';
+import { createContext, useRef, type ReactElement, type RefObject } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -12,13 +12,19 @@ import { spacing } from '../libs/theme/metrics';
 /** A field calls this with its outer view when it gains focus, and with null when it loses it. */
 export const FocusedFieldContext = createContext<((field: View | null) => void) | null>(null);
 
+interface FormScrollViewProps extends ScrollViewProps {
+  ref?: RefObject<ScrollView | null>;
+}
+
 /** Keeps the focused field, with its label and error, in view when the keyboard shrinks it. */
 export function FormScrollView({
   contentContainerStyle,
   children,
+  ref,
   ...scrollProps
-}: ScrollViewProps): ReactElement {
-  const scrollView = useRef<ScrollView>(null);
+}: FormScrollViewProps): ReactElement {
+  const fallbackRef = useRef<ScrollView>(null);
+  const scrollView = ref ?? fallbackRef;
   const content = useRef<View>(null);
   const focusedField = useRef<View>(null);
   const viewport = useRef({ offset: 0, height: 0 });

@@ -1,5 +1,5 @@
-import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import type { PropsWithChildren, ReactElement, RefObject } from 'react';
+import { StyleSheet, type ScrollView } from 'react-native';
 
 import { spacing } from '../libs/theme/metrics';
 import { FormScrollView } from './FormScrollView';
@@ -8,13 +8,15 @@ import { PullToRefresh } from './PullToRefresh';
 
 interface ScreenBodyProps extends PropsWithChildren {
   onRefresh?: () => Promise<unknown>;
+  ref?: RefObject<ScrollView | null>;
 }
 
 /** Scrolling content with the screen margins and a standard gap between its children. */
-export function ScreenBody({ onRefresh, children }: ScreenBodyProps): ReactElement {
+export function ScreenBody({ onRefresh, ref, children }: ScreenBodyProps): ReactElement {
   const paddingBottom = useBottomPadding();
   return (
     <FormScrollView
+      ref={ref}
       refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
       contentContainerStyle={[styles.content, { paddingBottom }]}
     >

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, type FlatListProps } from 'react-native';
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, type FlatList, type FlatListProps } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { layoutTransition } from '../libs/theme/animations';
@@ -26,6 +26,7 @@ interface ScreenListProps<Item> extends ListProps<Item> {
   /** Moves rows to their new position when one is added or removed. */
   isAnimated?: boolean;
   onRefresh?: () => Promise<unknown>;
+  ref?: Ref<FlatList<Item>>;
 }
 
 /** A virtualized list with the screen margins. */
@@ -42,6 +43,8 @@ export function ScreenList<Item>({
       windowSize={WINDOW_SIZE}
       keyboardShouldPersistTaps="handled"
       itemLayoutAnimation={isAnimated ? layoutTransition : undefined}
+      // Android's clipping would detach a row in the middle of its layout animation.
+      removeClippedSubviews={isAnimated ? false : undefined}
       refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
       contentContainerStyle={[styles.content, { paddingBottom }]}
     />

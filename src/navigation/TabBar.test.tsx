@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { startFakeClock } from '../../test/clock';
+import { advanceTime } from '../../test/environment';
 import { buildOwnRequest, buildRequests } from '../../test/factories';
 import { renderApp } from '../../test/renderApp';
 
@@ -47,4 +49,31 @@ it('updates the count while another tab is open', async () => {
   await device.connectSocket();
 
   expect(screen.getByRole('tab', { name: 'Home, 2 need your answer' })).toBeOnTheScreen();
+});
+
+describe('scrolling', () => {
+  const FRAME_DURATION_MS = 17;
+  const scrollTo = jest.mocked(ScrollView.prototype.scrollTo);
+
+  beforeEach(() => scrollTo.mockClear());
+
+  it.each(['Home', 'History', 'Rules'])('returns %s to the top on a second press', async name => {
+    const { user } = await renderApp();
+    await user.press(screen.getByRole('tab', { name }));
+
+    await user.press(screen.getByRole('tab', { name }));
+    await advanceTime(FRAME_DURATION_MS);
+
+    expect(scrollTo).toHaveBeenLastCalledWith({ y: 0, animated: true });
+  });
+
+  it('keeps the position of a tab that the user returns to', async () => {
+    const { user } = await renderApp();
+    await user.press(screen.getByRole('tab', { name: 'Rules' }));
+
+    await user.press(screen.getByRole('tab', { name: 'Home' }));
+    await advanceTime(FRAME_DURATION_MS);
+
+    expect(scrollTo).not.toHaveBeenCalled();
+  });
 });

@@ -9,6 +9,7 @@ import { Touchable } from '../components/Touchable';
 import { useAnswerCount } from '../libs/hooks/useAnswerCount';
 import { createThemedStyles } from '../libs/theme/createThemedStyles';
 import { radii, spacing } from '../libs/theme/metrics';
+import type { TabParamList } from './types';
 
 const tabs = [
   { name: 'Home', labelKey: 'tabs.home', icon: 'home' },
@@ -19,6 +20,14 @@ const tabs = [
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const answerCount = useAnswerCount();
+
+  function selectTab(name: keyof TabParamList): void {
+    const route = state.routes.find(other => other.name === name);
+    // `useScrollToTop` in the tab's screen listens for this event.
+    navigation.emit({ type: 'tabPress', target: route?.key, canPreventDefault: true });
+    navigation.navigate(name, route?.params);
+  }
+
   return (
     <View
       role="tablist"
@@ -30,7 +39,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           tab={tab}
           count={tab.name === 'Home' ? answerCount : 0}
           isSelected={index === state.index}
-          onPress={() => navigation.navigate(tab.name, state.routes[index]?.params)}
+          onPress={() => selectTab(tab.name)}
         />
       ))}
     </View>

@@ -1,7 +1,8 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { isSameMonth } from 'date-fns/isSameMonth';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type FlatList } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import { QueryFallback } from '../../components/QueryFallback';
@@ -32,6 +33,8 @@ export function HistoryList({
   const getErrorMessage = useErrorMessage();
   const history = useHistory(filters, coupleId);
   const refresh = useRefresh(history);
+  const listRef = useRef<FlatList>(null);
+  useScrollToTop(listRef);
   const requests = history.data ?? [];
   const isLoaded = history.data !== undefined && !history.isPlaceholderData;
 
@@ -48,6 +51,7 @@ export function HistoryList({
     <ScreenList
       // A new key resets the scroll position, so that other results start at their first row.
       key={JSON.stringify(filters)}
+      ref={listRef}
       data={requests}
       keyExtractor={request => request.id}
       renderItem={({ item, index }) => (

@@ -22,6 +22,7 @@ export function OutcomeTabs({ selectedOutcome, onSelect }: OutcomeTabsProps): Re
       role="tablist"
       aria-label={t('label')}
       keyboardShouldPersistTaps="handled"
+      scrollsToTop={false}
       showsHorizontalScrollIndicator={false}
       style={styles.tabs}
       contentContainerStyle={styles.content}

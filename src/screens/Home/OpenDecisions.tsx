@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type FlatList } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -32,6 +32,8 @@ export function OpenDecisions(): ReactElement {
   const requests = useOpenRequests();
   const rules = useRules();
   const refresh = useRefresh(requests, rules, useNotices(), useMe());
+  const listRef = useRef<FlatList>(null);
+  useScrollToTop(listRef);
   const items = requests.data
     ? buildHomeItems(requests.data, rules.data?.pendingChanges ?? [], viewer.id)
     : [];
@@ -56,6 +58,7 @@ export function OpenDecisions(): ReactElement {
   return (
     <>
       <ScreenList
+        ref={listRef}
         isAnimated
         data={items}
         keyExtractor={item => item.id}

@@ -1,5 +1,7 @@
-import type { ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
@@ -22,11 +24,13 @@ export function RulesScreen({ navigation }: TabScreenProps<'Rules'>): ReactEleme
   const { t } = useTranslation('rules');
   const query = useRules();
   const refresh = useRefresh(query);
+  const bodyRef = useRef<ScrollView>(null);
+  useScrollToTop(bodyRef);
   return (
     <Screen
       header={<Header title={t('title')} onOpenSettings={() => navigation.navigate('Settings')} />}
     >
-      <ScreenBody onRefresh={refresh}>
+      <ScreenBody ref={bodyRef} onRefresh={refresh}>
         <OfflineBanner message={t('offline')} />
         {query.data ? (
           <RuleSections rules={query.data} />
