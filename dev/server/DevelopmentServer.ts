@@ -2,7 +2,7 @@ import axios, { type AxiosInstance } from 'axios';
 import type { Credentials } from '../../src/libs/session/credentials';
 import type { SignInResult } from '../../src/types/api.generated';
 
-export interface MailMessage {
+interface MailMessage {
   id: string;
   to: string;
   subject: string;

@@ -11,7 +11,6 @@ interface ScreenProps extends PropsWithChildren {
   header?: ReactNode;
   /** Stays below the content, and above the keyboard and the home bar. */
   footer?: ReactNode;
-  hasFooterDivider?: boolean;
   /** Lets the content extend behind the status bar. */
   isFullBleed?: boolean;
 }
@@ -20,7 +19,6 @@ interface ScreenProps extends PropsWithChildren {
 export function Screen({
   header,
   footer,
-  hasFooterDivider,
   isFullBleed = false,
   children,
 }: ScreenProps): ReactElement {
@@ -35,7 +33,7 @@ export function Screen({
           {header}
           {children}
         </View>
-        {Boolean(footer) && <Footer hasDivider={hasFooterDivider}>{footer}</Footer>}
+        {Boolean(footer) && <Footer>{footer}</Footer>}
       </KeyboardAvoider>
     </View>
   );

@@ -3,7 +3,7 @@ import type { Unsubscribe } from './subscription';
 
 export type PushPermission = 'granted' | 'denied' | 'undetermined';
 
-export type PushMessageHandler = (message: PushMessage) => void;
+type PushMessageHandler = (message: PushMessage) => void;
 
 /** The session's connection to the server, on which push messages arrive. */
 export interface PushMessageSource {

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import type { Couple, Me, Member } from '../../types/api.generated';
 import { useMe } from '../queries/me';
 
-export interface CoupleDetails {
+interface CoupleDetails {
   couple: Couple;
   viewer: Member;
   /** Null until the partner has joined. */

@@ -12,7 +12,7 @@ import { useRequiredContext } from './useRequiredContext';
 
 const TOAST_DURATION_MS = 5000;
 
-export interface Toast {
+interface Toast {
   message: string;
   tone?: 'info' | 'success' | 'error';
   onPress?: () => void;

@@ -8,7 +8,7 @@ import { useAppLock } from '../hooks/useAppLock';
 import { useSession } from '../hooks/useSession';
 import { useMe } from '../queries/me';
 
-export type NotificationProblem = 'denied' | 'failed';
+type NotificationProblem = 'denied' | 'failed';
 
 /** Registers the session's push token, and asks for permission once the user is paired. */
 export function usePushSetup(isPaired: boolean): void {

@@ -17,7 +17,6 @@ interface HistoryState extends QueryState<DisplayedRequest[]> {
   /** `data` still belongs to the previous filters. */
   isPlaceholderData: boolean;
   hasNextPage: boolean;
-  isFetchingNextPage: boolean;
   isFetchNextPageError: boolean;
   /** Does nothing at the end of the list, or while the next page is loading. */
   loadNextPage(): void;
@@ -76,7 +75,6 @@ export function useHistory(filters: HistoryFilters, coupleId?: string): HistoryS
     refetch: hasOlderPages(history) ? () => Promise.resolve() : query.refetch,
     isPlaceholderData: query.isPlaceholderData,
     hasNextPage,
-    isFetchingNextPage,
     isFetchNextPageError: query.isFetchNextPageError,
     loadNextPage,
     unloadOlderPages,

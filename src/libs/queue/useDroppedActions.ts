@@ -6,7 +6,7 @@ import { translateFailureCode } from '../hooks/useErrorMessage';
 import { useSession } from '../hooks/useSession';
 import type { QueuedAction } from './queueStore';
 
-export interface DroppedActionNotice {
+interface DroppedActionNotice {
   action: QueuedAction;
   /** Names the action and its request. */
   title: string;

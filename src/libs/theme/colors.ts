@@ -25,13 +25,11 @@ const lightPalette = {
   neutral: '#67676C',
   neutralTint: '#F6F4F1',
   error: '#C23325',
-  errorTint: '#FDECEA',
   artHighlight: 'rgba(255, 255, 255, 0.36)',
   backdrop: 'rgba(0, 0, 0, 0.45)',
   textSelection: 'rgba(228, 118, 15, 0.35)',
   shadow: 'rgba(42, 42, 42, 0.08)',
   shadowStrong: 'rgba(42, 42, 42, 0.22)',
-  black: '#000000',
   white: '#FFFFFF',
   transparent: 'transparent',
 };
@@ -40,7 +38,7 @@ export type Palette = typeof lightPalette;
 export type ColorName = keyof Palette;
 
 /** A foreground colour that has a matching `<tone>Tint` background. */
-export type Tone = 'pending' | 'approved' | 'compromise' | 'paused' | 'neutral' | 'error';
+export type Tone = 'pending' | 'approved' | 'compromise' | 'paused' | 'neutral';
 
 const darkPalette: Palette = {
   ...lightPalette,
@@ -66,7 +64,6 @@ const darkPalette: Palette = {
   neutral: '#ABABB0',
   neutralTint: '#353537',
   error: '#FF8C80',
-  errorTint: '#42211E',
   artHighlight: 'rgba(255, 255, 255, 0.06)',
   backdrop: 'rgba(0, 0, 0, 0.62)',
   shadow: 'rgba(0, 0, 0, 0.2)',
