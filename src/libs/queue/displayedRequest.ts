@@ -5,10 +5,11 @@ import type {
   RequestEvent,
 } from '../../types/api.generated';
 import { isNewerRequest } from '../cache/requestCache';
+import type { DisplayStatus } from '../theme/statusAppearance';
 import type { CreateAction, QueuedAction } from './queueStore';
 
 export interface DisplayedRequest extends PurchaseRequest {
-  /** An action is queued. Show "Sending…" instead of `status`; `availableActions` is empty. */
+  /** Whether an action is queued, in which case `availableActions` is empty. */
   isSending: boolean;
 }
 
@@ -29,6 +30,10 @@ export function addSendingState(
     action => action.requestId === request.id && action.type !== 'photo',
   );
   return { ...request, isSending, availableActions: isSending ? [] : request.availableActions };
+}
+
+export function getDisplayStatus({ isSending, status }: DisplayedRequest): DisplayStatus {
+  return isSending ? 'sending' : status;
 }
 
 /** Combines a request's detail and its list item, either of which may be missing or older. */

@@ -7,7 +7,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { useAmountFormat } from '../../libs/hooks/useAmountFormat';
 import { useDateFormatters } from '../../libs/hooks/useDateFormatters';
 import { usePhotoUri } from '../../libs/queries/photos';
-import type { DisplayedRequest } from '../../libs/queue/displayedRequest';
+import { getDisplayStatus, type DisplayedRequest } from '../../libs/queue/displayedRequest';
 import { formatAmount } from '../../libs/utils/formatAmount';
 import { getAgreedAmount } from '../../libs/utils/getAgreedAmount';
 
@@ -32,7 +32,7 @@ export const HistoryRow = memo(({ request, isFirstOfMonth }: HistoryRowProps): R
         title={request.title}
         amountText={formatAmount(getAgreedAmount(request), format)}
         dateText={request.bought ? t('bought', { date }) : date}
-        status={request.isSending ? 'sending' : request.status}
+        status={getDisplayStatus(request)}
         categoryKey={request.categoryKey}
         photoUri={photoUri}
         onPress={() => navigation.navigate('RequestDetail', { requestId: request.id })}

@@ -9,7 +9,7 @@ import { useNow } from '../../libs/hooks/useNow';
 import { usePartnerName } from '../../libs/hooks/usePartnerName';
 import { formatShortDuration } from '../../libs/i18n/formatDuration';
 import { usePhotoUri } from '../../libs/queries/photos';
-import type { DisplayedRequest } from '../../libs/queue/displayedRequest';
+import { getDisplayStatus, type DisplayedRequest } from '../../libs/queue/displayedRequest';
 import { formatAmount } from '../../libs/utils/formatAmount';
 
 /** An open request that the viewer cannot answer with yes or no right now. */
@@ -42,7 +42,7 @@ export function WaitingRow({ request }: { request: DisplayedRequest }): ReactEle
       title={request.title}
       amountText={formatAmount(request.amountMinor, format)}
       dateText={formatAge(request.createdAt, nowMs)}
-      status={request.isSending ? 'sending' : request.status}
+      status={getDisplayStatus(request)}
       statusLabel={request.isSending ? undefined : getStatusLabel()}
       categoryKey={request.categoryKey}
       photoUri={photoUri}

@@ -18,6 +18,11 @@ import { radii, spacing } from '../../libs/theme/metrics';
 import type { ImageSource } from '../../services/imagePicker.service';
 import type { RequestFormControl } from './requestFormSchema';
 
+const PHOTO_SOURCES = [
+  { source: 'library', icon: 'image-outline', labelKey: 'add' },
+  { source: 'camera', icon: 'camera-outline', labelKey: 'take' },
+] as const;
+
 type PickerFailure = 'denied' | 'unavailable' | 'failed';
 
 export function PhotoField({ control }: { control: RequestFormControl }): ReactElement {
@@ -58,24 +63,17 @@ export function PhotoField({ control }: { control: RequestFormControl }): ReactE
   return (
     <>
       <EqualColumns minColumnWidth={135}>
-        <View style={styles.outline}>
-          <Button
-            isCompact
-            variant="plain"
-            icon="image-outline"
-            label={t('add')}
-            onPress={() => addPhoto('library')}
-          />
-        </View>
-        <View style={styles.outline}>
-          <Button
-            isCompact
-            variant="plain"
-            icon="camera-outline"
-            label={t('take')}
-            onPress={() => addPhoto('camera')}
-          />
-        </View>
+        {PHOTO_SOURCES.map(({ source, icon, labelKey }) => (
+          <View key={source} style={styles.outline}>
+            <Button
+              isCompact
+              variant="plain"
+              icon={icon}
+              label={t(labelKey)}
+              onPress={() => addPhoto(source)}
+            />
+          </View>
+        ))}
       </EqualColumns>
       <InlineError message={failure && t(failure)} />
       {failure === 'denied' && (

@@ -8,20 +8,19 @@ import {
   optionalLinkSchema,
 } from '../../libs/forms/fieldSchemas';
 import { i18n } from '../../libs/i18n/i18n';
-import type { NewRequest } from '../../libs/queue/queueStore';
+import type { CreateRequestInput } from '../../libs/queries/requestActions';
 import type { RequestDraft } from '../../libs/session/userStores';
 import { maxLengths } from '../../libs/utils/fieldLimits';
 import type { AmountFormat } from '../../libs/utils/formatAmount';
 import type { Category } from '../../types/api.generated';
 
-export type RequestFormOutput = NewRequest & { photoPath: string | null };
-export type RequestFormControl = Control<RequestDraft, unknown, RequestFormOutput>;
+export type RequestFormControl = Control<RequestDraft, unknown, CreateRequestInput>;
 
 /** `categories` are the selectable ones: a draft may name one that was archived since. */
 export function createRequestFormSchema(
   format: AmountFormat,
   categories: Category[],
-): v.GenericSchema<RequestDraft, RequestFormOutput> {
+): v.GenericSchema<RequestDraft, CreateRequestInput> {
   const isSelectable = (categoryId: string): boolean =>
     categories.some(({ id }) => id === categoryId);
   return v.pipe(

@@ -5,14 +5,15 @@ import { useSchemaForm } from '../../libs/forms/useSchemaForm';
 import { useAmountFormat } from '../../libs/hooks/useAmountFormat';
 import { useRequestDraft } from '../../libs/hooks/useRequestDraft';
 import { useCopyPhoto } from '../../libs/queries/photos';
+import type { CreateRequestInput } from '../../libs/queries/requestActions';
 import type { RequestDraft } from '../../libs/session/userStores';
 import { formatAmountInput, type AmountFormat } from '../../libs/utils/formatAmount';
 import type { RequestPrefill } from '../../navigation/types';
 import type { Category } from '../../types/api.generated';
-import { createRequestFormSchema, type RequestFormOutput } from './requestFormSchema';
+import { createRequestFormSchema } from './requestFormSchema';
 
 interface RequestFormState {
-  form: UseFormReturn<RequestDraft, unknown, RequestFormOutput>;
+  form: UseFormReturn<RequestDraft, unknown, CreateRequestInput>;
   isDraftRestored: boolean;
   resetForm(): void;
   /** Call it once the request is queued. */

@@ -8,7 +8,7 @@ import { useAmountFormat } from '../../libs/hooks/useAmountFormat';
 import { useAnnouncement } from '../../libs/hooks/useAnnouncement';
 import { needsAnswer } from '../../libs/hooks/useAnswerCount';
 import { usePartnerName } from '../../libs/hooks/usePartnerName';
-import type { DisplayedRequest } from '../../libs/queue/displayedRequest';
+import { getDisplayStatus, type DisplayedRequest } from '../../libs/queue/displayedRequest';
 import { spacing } from '../../libs/theme/metrics';
 import { formatAmount } from '../../libs/utils/formatAmount';
 import { getAgreedAmount } from '../../libs/utils/getAgreedAmount';
@@ -19,7 +19,7 @@ export function RequestHeadline({ request }: { request: DisplayedRequest }): Rea
   const format = useAmountFormat(request.coupleId);
   const name = usePartnerName(request.coupleId);
   const agreedAmountMinor = getAgreedAmount(request);
-  const status = request.isSending ? 'sending' : request.status;
+  const status = getDisplayStatus(request);
   const pendingLabel = needsAnswer(request) ? t('needsAnswer') : t('waitingFor', { name });
   const statusLabel = status === 'pending' ? pendingLabel : t(`common:status.${status}`);
   useAnnouncement(statusLabel);
