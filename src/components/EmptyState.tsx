@@ -11,7 +11,7 @@ interface EmptyStateProps extends PropsWithChildren {
   message?: string;
 }
 
-/** Fills the free space of a screen. `children` is the action that leads on. */
+/** Fills the free space of a screen. `children` is its action button. */
 export function EmptyState({ icons, title, message, children }: EmptyStateProps): ReactElement {
   return (
     <View style={styles.container}>

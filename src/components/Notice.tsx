@@ -11,7 +11,7 @@ import { DismissButton } from './DismissButton';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-/** Something that happened while the user was away. A press opens it. */
+/** An unread notification. A press opens its request or rule change. */
 export function Notice({ notice }: { notice: NoticeItem }): ReactElement {
   const { colors } = useTheme();
   const { text, icon, tone, open, dismiss } = notice;

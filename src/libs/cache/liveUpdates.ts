@@ -22,7 +22,7 @@ export function subscribeToLiveUpdates(
   };
 }
 
-/** The server does not replay missed changes, and what failed while it was away may work now. */
+/** The server does not replay missed changes, and a query that failed may succeed now. */
 function isOutdatedAfterDisconnect(query: Query): boolean {
   return matchQuery({ queryKey: queryKeys.live }, query) || query.state.status === 'error';
 }

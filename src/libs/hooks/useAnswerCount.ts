@@ -1,12 +1,7 @@
-import type { PurchaseRequest } from '../../types/api.generated';
 import { useOpenRequests } from '../queries/requests';
 import { useRules } from '../queries/rules';
+import { needsAnswer } from '../utils/needsAnswer';
 import { useSession } from './useSession';
-
-/** Returns whether the request waits for the viewer, who may answer it or its compromise. */
-export function needsAnswer({ availableActions }: PurchaseRequest): boolean {
-  return availableActions.includes('approve') || availableActions.includes('accept_compromise');
-}
 
 /** Counts the requests and rule changes that wait for the viewer. */
 export function useAnswerCount(): number {

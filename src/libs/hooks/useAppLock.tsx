@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import {
   createContext,
   type PropsWithChildren,
@@ -11,8 +10,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import type { AuthenticationResult, UnlockMethod } from '../../services/biometrics.service';
-import { queryKeys } from '../cache/queryKeys';
+import type { AuthenticationResult } from '../../services/biometrics.service';
 import { useRequiredContext } from './useRequiredContext';
 import { useServices } from './useServices';
 import { useSession } from './useSession';
@@ -20,9 +18,9 @@ import { useSession } from './useSession';
 interface AppLock {
   isEnabled: boolean;
   isLocked: boolean;
-  /** Whether content must be hidden because the app is not in front, as in the app switcher. */
+  /** Whether content must be hidden because the app is not active, as in the app switcher. */
   isCovered: boolean;
-  /** Whether the app is in front and unlocked. */
+  /** Whether the app is active and unlocked. */
   isContentVisible: boolean;
   unlockApp(): Promise<AuthenticationResult>;
   /** Prompts first. The setting changes only if the result is `success`. */
@@ -46,13 +44,13 @@ export function AppLockProvider({ children }: PropsWithChildren): ReactElement {
   const [lockStatus, setLockStatus] = useState<LockStatus>(
     isEnabled ? 'awaitingPrompt' : 'unlocked',
   );
-  const openPrompt = useRef<Promise<AuthenticationResult> | null>(null);
+  const pendingPrompt = useRef<Promise<AuthenticationResult> | null>(null);
 
   async function showPrompt(): Promise<AuthenticationResult> {
     const result = await biometrics.authenticateUser(t('unlockPrompt'));
-    openPrompt.current = null;
-    const mayOpen = result === 'success' || result === 'no_screen_lock';
-    setLockStatus(status => (mayOpen || status === 'unlocked' ? 'unlocked' : 'prompted'));
+    pendingPrompt.current = null;
+    const canUnlock = result === 'success' || result === 'no_screen_lock';
+    setLockStatus(status => (canUnlock || status === 'unlocked' ? 'unlocked' : 'prompted'));
     if (result === 'no_screen_lock') {
       await settingStore.updateState(() => ({ isEnabled: false }));
     }
@@ -60,8 +58,8 @@ export function AppLockProvider({ children }: PropsWithChildren): ReactElement {
   }
 
   function unlockApp(): Promise<AuthenticationResult> {
-    openPrompt.current ??= showPrompt();
-    return openPrompt.current;
+    pendingPrompt.current ??= showPrompt();
+    return pendingPrompt.current;
   }
 
   async function setEnabled(shouldEnable: boolean): Promise<AuthenticationResult> {
@@ -108,13 +106,4 @@ export function AppLockProvider({ children }: PropsWithChildren): ReactElement {
 
 export function useAppLock(): AppLock {
   return useRequiredContext(AppLockContext, 'AppLockProvider');
-}
-
-/** Undefined until known. It is read again when the app returns from the system settings. */
-export function useUnlockMethod(): UnlockMethod | undefined {
-  const { biometrics } = useServices();
-  return useQuery({
-    queryKey: queryKeys.unlockMethod,
-    queryFn: () => biometrics.getUnlockMethod(),
-  }).data;
 }

@@ -21,7 +21,7 @@ interface PendingLinkState {
 
 const PendingLinkContext = createContext<PendingLinkState | null>(null);
 
-/** Holds a link while it waits behind sign-in or the app lock. */
+/** Stores a link until the user is signed in and the app is unlocked. */
 export function PendingLinkProvider({ children }: PropsWithChildren): ReactElement {
   const { linking } = useServices();
   const [pendingLink, setPendingLink] = useState<string | null>(null);

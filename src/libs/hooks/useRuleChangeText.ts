@@ -46,7 +46,7 @@ export function useRuleChangeText(ruleChange: RuleChange): RuleChangeText {
   }
 }
 
-/** Says whose turn it is on a pending rule change. */
+/** Returns a label that says which partner must decide a pending rule change. */
 export function usePendingChangeLabel({ proposerId, coupleId }: RuleChange): string {
   const { t } = useTranslation('rules');
   const { userId } = useSession();

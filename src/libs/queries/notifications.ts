@@ -67,7 +67,7 @@ export function markResourceRead(session: Session, resourceId: string): void {
   markRead(session, ids);
 }
 
-/** The ids are stored on the device, so that a notice stays dismissed while the server is away. */
+/** The ids are stored on the device, so that a notice stays dismissed without a connection. */
 function markRead(session: Session, ids: string[]): void {
   const store = session.stores.readNotifications;
   const newIds = ids.filter(id => !store.getState().ids.includes(id));

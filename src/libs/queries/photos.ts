@@ -20,11 +20,11 @@ type PhotoOwner = Pick<PurchaseRequest, 'id' | 'hasPhoto'>;
 
 /**
  * Returns a local URI for the request's photo, or null if it has none or none has loaded. The
- * thumbnail stands in for a `full` photo that is not downloaded yet.
+ * thumbnail is the fallback for a `full` photo that is not downloaded yet.
  */
 export function usePhotoUri(request: PhotoOwner, size: PhotoSize): string | null {
   const session = useSession();
-  // The path is kept after the upload, so that the picture does not vanish during the download.
+  // The path is kept after the upload, so that the photo stays visible during the download.
   const unsentPath = useMemo(() => findUnsentPhotoPath(session, request.id), [session, request.id]);
   const isAttached = useStore(session.stores.queue, () => isPhotoQueuedOrSent(session, request.id));
   const unsentUri = useFileUri(isAttached ? unsentPath : null);

@@ -1,5 +1,5 @@
-import { needsAnswer } from '../../libs/hooks/useAnswerCount';
 import type { DisplayedRequest } from '../../libs/queue/displayedRequest';
+import { needsAnswer } from '../../libs/utils/needsAnswer';
 import type { RuleChange } from '../../types/api.generated';
 
 type SectionName = 'needsAnswer' | 'waiting' | 'ruleChanges';

@@ -6,12 +6,12 @@ import { AppText } from '../../components/AppText';
 import { StatusChip } from '../../components/StatusChip';
 import { useAmountFormat } from '../../libs/hooks/useAmountFormat';
 import { useAnnouncement } from '../../libs/hooks/useAnnouncement';
-import { needsAnswer } from '../../libs/hooks/useAnswerCount';
 import { usePartnerName } from '../../libs/hooks/usePartnerName';
 import { getDisplayStatus, type DisplayedRequest } from '../../libs/queue/displayedRequest';
 import { spacing } from '../../libs/theme/metrics';
 import { formatAmount } from '../../libs/utils/formatAmount';
 import { getAgreedAmount } from '../../libs/utils/getAgreedAmount';
+import { needsAnswer } from '../../libs/utils/needsAnswer';
 
 /** The status, category, title and amount. */
 export function RequestHeadline({ request }: { request: DisplayedRequest }): ReactElement {

@@ -14,7 +14,7 @@ import { spacing } from '../../libs/theme/metrics';
 import type { RuleChange } from '../../types/api.generated';
 import { ValueComparison } from './ValueComparison';
 
-/** Who proposed what, and what became of it. */
+/** The proposer, the old and new value, and the outcome. */
 export function RuleChangeSummary({ ruleChange }: { ruleChange: RuleChange }): ReactElement {
   const { kind, label, status } = ruleChange;
   const { t } = useTranslation('rules');

@@ -7,9 +7,10 @@ import { Icon } from '../../components/Icon';
 import { NavigationRow, SwitchRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useAppearance } from '../../libs/hooks/useAppearance';
-import { useAppLock, useUnlockMethod } from '../../libs/hooks/useAppLock';
+import { useAppLock } from '../../libs/hooks/useAppLock';
 import { useErrorToast } from '../../libs/hooks/useErrorToast';
 import { useToast } from '../../libs/hooks/useToast';
+import { useUnlockMethod } from '../../libs/hooks/useUnlockMethod';
 import { useUpdateMe } from '../../libs/queries/me';
 import type { User } from '../../types/api.generated';
 

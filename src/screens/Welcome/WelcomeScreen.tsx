@@ -17,7 +17,7 @@ import { getInviteLink } from '../../libs/utils/codes';
 import type { ScreenProps } from '../../navigation/types';
 import { WelcomeIllustration } from './WelcomeIllustration';
 
-// It waits behind sign-in like any link, then opens Join with an empty field.
+// Like any link it stays pending until sign-in, then opens Join with an empty field.
 const EMPTY_INVITE_LINK = getInviteLink('');
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {

@@ -1,6 +1,6 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 import { Dirs, FileSystem, Util } from 'react-native-file-access';
-import { v4 as createUuid } from 'uuid';
+import { v4 as generateUuid } from 'uuid';
 
 import type { FileStorageService } from '../fileStorage.service';
 
@@ -28,7 +28,7 @@ async function writeAtomically(
   writeContent: (temporaryPath: string) => Promise<void>,
 ): Promise<void> {
   const absolutePath = toAbsolutePath(path);
-  const temporaryPath = `${Dirs.CacheDir}/${createUuid()}`;
+  const temporaryPath = `${Dirs.CacheDir}/${generateUuid()}`;
   await ensureDirectory(Util.dirname(absolutePath));
   await writeContent(temporaryPath);
   await FileSystem.mv(temporaryPath, absolutePath);

@@ -1,7 +1,7 @@
 import escapeHtml from 'escape-html';
 import { Platform } from 'react-native';
 import notifee, { AndroidImportance, AuthorizationStatus } from 'react-native-notify-kit';
-import { v4 as createUuid } from 'uuid';
+import { v4 as generateUuid } from 'uuid';
 
 import { displayName, notificationColor } from '../../../app.json';
 import type { KeyValueStorageService } from '../keyValueStorage.service';
@@ -47,7 +47,7 @@ export function createPushService({
       if (storedToken !== null) {
         return storedToken;
       }
-      const token = createUuid();
+      const token = generateUuid();
       await keyValueStorage.setItem(PUSH_TOKEN_KEY, token);
       return token;
     },

@@ -14,7 +14,7 @@ import { OutcomePanel } from './OutcomePanel';
 import { PausePanel } from './PausePanel';
 import { useIsAgreementUnseen } from './useIsAgreementUnseen';
 
-/** Says where the decision stands. Renders nothing for a pending or withdrawn request. */
+/** Describes the request's status. Renders nothing for a pending or withdrawn request. */
 export function RequestOutcome({
   request,
 }: {

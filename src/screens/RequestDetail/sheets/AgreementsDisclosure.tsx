@@ -9,7 +9,7 @@ import { Touchable } from '../../../components/Touchable';
 import { useRules } from '../../../libs/queries/rules';
 import { sizes, spacing } from '../../../libs/theme/metrics';
 
-/** The couple's written agreements, one tap away. Renders nothing if there are none. */
+/** A collapsible list of the written agreements. Renders nothing if there are none. */
 export function AgreementsDisclosure(): ReactElement | null {
   const { t } = useTranslation('request');
   const agreements = useRules().data?.agreements ?? [];
