@@ -107,7 +107,7 @@ it('returns to Welcome when the session is revoked', async () => {
 it('removes a user’s toast when their session ends', async () => {
   const { api, device } = await renderApp();
   await device.receivePush(buildPushMessage({ type: 'request_created', actorName: 'Sam' }));
-  expect(screen.getByText('Sam has a request for you.')).toBeOnTheScreen();
+  await screen.findByText('Sam has a request for you.');
   api.failRoute('GET /me', 'unauthorized');
 
   await device.connectSocket();

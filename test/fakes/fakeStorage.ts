@@ -55,5 +55,7 @@ export function createFakeFileStorage(files: Map<string, ArrayBuffer>): FileStor
 
 /** Makes every later write fail, as on a device without free space. */
 export function failStorageWrites(services: { keyValueStorage: KeyValueStorageService }) {
-  return jest.spyOn(services.keyValueStorage, 'setItem').mockRejectedValue(new Error('disk full'));
+  return jest
+    .spyOn(services.keyValueStorage, 'setItem')
+    .mockRejectedValue(new Error('disk is full'));
 }

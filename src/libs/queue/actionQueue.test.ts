@@ -1,5 +1,6 @@
 import { advanceTime } from '../../../test/environment';
 import { buildClosedRequest } from '../../../test/factories';
+import { failStorageWrites } from '../../../test/fakes/fakeStorage';
 import { renderQueue } from '../../../test/renderQueue';
 
 jest.useFakeTimers();
@@ -19,7 +20,7 @@ describe('online', () => {
 
   it('fails a write that cannot be stored, and does not send it', async () => {
     const { api, services, result, createRequest } = await renderQueue();
-    jest.spyOn(services.keyValueStorage, 'setItem').mockRejectedValue(new Error('disk is full'));
+    failStorageWrites(services);
 
     await createRequest();
 

@@ -81,12 +81,19 @@ describe('always-ask switch', () => {
     expect(getSwitch()).toBeChecked();
   });
 
-  it('stays off until the partner confirms', async () => {
+  it('confirms the proposal with a toast', async () => {
     const { user } = await renderRules();
 
     await user.press(getSwitch());
 
     expect(screen.getByText('Sent to Sam to confirm.')).toBeOnTheScreen();
+  });
+
+  it('stays off until the partner confirms', async () => {
+    const { user } = await renderRules();
+
+    await user.press(getSwitch());
+
     expect(getSwitch()).not.toBeChecked();
   });
 

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { startFakeClock } from '../../../test/clock';
 import { buildMe, buildUser } from '../../../test/factories';
+import { failStorageWrites } from '../../../test/fakes/fakeStorage';
 import { renderScreen } from '../../../test/renderScreen';
 import { SettingsScreen } from './SettingsScreen';
 
@@ -118,7 +119,7 @@ describe('app lock', () => {
 
   it('stays off when the setting cannot be stored', async () => {
     const { services, user } = await renderScreen(SettingsScreen);
-    jest.spyOn(services.keyValueStorage, 'setItem').mockRejectedValue(new Error('disk full'));
+    failStorageWrites(services);
 
     await user.press(getSwitch());
 

@@ -139,6 +139,13 @@ describe('a new code', () => {
     await user.press(getResendButton());
 
     expect(api.getBodies('POST /auth/code')).toEqual([{ email: 'alex@example.com' }]);
+  });
+
+  it('is confirmed by a toast', async () => {
+    const { user } = await renderAfterCountdown();
+
+    await user.press(getResendButton());
+
     expect(screen.getByText('We sent a new code.')).toBeOnTheScreen();
   });
 

@@ -195,6 +195,13 @@ describe('offline', () => {
     await device.setOnline(true);
 
     expect(api.getCalls('POST /requests/:id/transition')).toEqual([]);
+  });
+
+  it('offers a stopped action again', async () => {
+    const { user } = await acceptCompromiseOffline();
+
+    await user.press(screen.getByRole('button', { name: 'Stop sending' }));
+
     expect(screen.getByRole('button', { name: 'Accept compromise' })).toBeEnabled();
   });
 });

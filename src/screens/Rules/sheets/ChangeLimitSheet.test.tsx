@@ -70,12 +70,19 @@ it.each([
   expect(api.getCalls('POST /rule-changes')).toEqual([]);
 });
 
-it('closes with a toast once the proposal is sent', async () => {
+it('closes once the proposal is sent', async () => {
   const { getCurrentRoute, user } = await renderWithLimit();
 
   await user.press(getSubmitButton());
 
   expect(getCurrentRoute().name).toBe('Previous');
+});
+
+it('confirms the proposal with a toast', async () => {
+  const { user } = await renderWithLimit();
+
+  await user.press(getSubmitButton());
+
   expect(screen.getByText('Sent to Sam to confirm.')).toBeOnTheScreen();
 });
 

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { startFakeClock } from '../../../../test/clock';
+import { failStorageWrites } from '../../../../test/fakes/fakeStorage';
 import { renderSettingsSheet } from '../../../../test/renderSettingsSheet';
 
 beforeEach(startFakeClock);
@@ -21,7 +22,7 @@ it.each(['Light', 'Dark'])('returns to Settings with the appearance %s', async n
 
 it('says when the appearance cannot be stored', async () => {
   const { services, user } = await renderSettingsSheet('Appearance, System');
-  jest.spyOn(services.keyValueStorage, 'setItem').mockRejectedValue(new Error('disk full'));
+  failStorageWrites(services);
 
   await user.press(screen.getByRole('radio', { name: 'Dark' }));
 
