@@ -1,5 +1,5 @@
-import { add } from 'date-fns/add';
 import type { Duration } from 'date-fns';
+import { add } from 'date-fns/add';
 
 /** Starts Jest's fake clock on Tuesday, 14 July 2026, at 9:41 AM in the machine's time zone. */
 export function startFakeClock(): void {

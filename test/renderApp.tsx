@@ -1,7 +1,7 @@
 import { render, userEvent } from '@testing-library/react-native';
 
 import { App } from '../src/App';
-import { createEnvironment, type EnvironmentOptions, flushPromises } from './environment';
+import { createEnvironment, flushPromises, type EnvironmentOptions } from './environment';
 
 /** Renders the whole app on a fake device and server. */
 export async function renderApp(options?: EnvironmentOptions) {

@@ -8,9 +8,9 @@ import { i18n } from '../src/libs/i18n/i18n';
 import { DataProviders } from '../src/libs/session/DataProviders';
 import {
   createEnvironment,
+  flushPromises,
   type Environment,
   type EnvironmentOptions,
-  flushPromises,
 } from './environment';
 import { WhenUserLoaded } from './WhenUserLoaded';
 

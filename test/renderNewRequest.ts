@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import type { RequestDraft } from '../src/libs/session/userStores';
 import type { RequestPrefill } from '../src/navigation/types';
 import { NewRequestScreen } from '../src/screens/NewRequest/NewRequestScreen';
-import { type EnvironmentOptions, flushPromises } from './environment';
+import { flushPromises, type EnvironmentOptions } from './environment';
 import { renderScreen } from './renderScreen';
 
 const DRAFT_KEY = 'users/alex/draft';

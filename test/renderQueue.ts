@@ -2,10 +2,10 @@ import { act } from '@testing-library/react-native';
 
 import { useSession } from '../src/libs/hooks/useSession';
 import {
-  type CreateRequestInput,
   useCommentOnRequest,
   useCreateRequest,
   useTransitionRequest,
+  type CreateRequestInput,
 } from '../src/libs/queries/requestActions';
 import { useOpenRequests } from '../src/libs/queries/requests';
 import { useDroppedActions } from '../src/libs/queue/useDroppedActions';

@@ -9,7 +9,7 @@ import type { ComponentType, FunctionComponent } from 'react';
 
 import { AppProviders } from '../src/AppProviders';
 import { ToastHost } from '../src/components/ToastHost';
-import { createEnvironment, type EnvironmentOptions, flushPromises } from './environment';
+import { createEnvironment, flushPromises, type EnvironmentOptions } from './environment';
 import { WhenUserLoaded } from './WhenUserLoaded';
 
 const Stack = createNativeStackNavigator();

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+
 import Logo from '../../assets/imgs/logo.svg';
 import { buildPhoneUrl } from '../phone/phoneUrl';
 import type { DevelopmentServer } from '../server/DevelopmentServer';

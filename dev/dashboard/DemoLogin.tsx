@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+
 import type { DevelopmentServer } from '../server/DevelopmentServer';
 import { DEVICES, restartApp } from './phoneFrames';
 

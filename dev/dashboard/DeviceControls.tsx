@@ -1,4 +1,5 @@
 import { useState } from 'react';
+
 import type { Device } from '../device/Device';
 import { useDeviceState } from '../device/useDeviceState';
 import { SelectField, SwitchField, TextField } from './fields';

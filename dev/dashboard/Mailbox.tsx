@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+
 import { findSignInCode, type DevelopmentServer } from '../server/DevelopmentServer';
 
 const POLL_INTERVAL_MS = 1500;

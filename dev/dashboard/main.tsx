@@ -1,4 +1,5 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+
 import { renderPage } from '../renderPage';
 import { DevelopmentServer } from '../server/DevelopmentServer';
 import { Dashboard } from './Dashboard';

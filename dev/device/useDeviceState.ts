@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+
 import type { Device } from './Device';
 import type { DeviceState } from './deviceState';
 

@@ -1,4 +1,5 @@
 import { Ionicons } from '@react-native-vector-icons/ionicons/static';
+
 import type { Device } from '../device/Device';
 import { useDeviceState } from '../device/useDeviceState';
 

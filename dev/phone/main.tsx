@@ -1,4 +1,5 @@
 import { InteractionManager } from 'react-native';
+
 import { App } from '../../src/App';
 import { saveCredentials } from '../../src/libs/session/credentials';
 import { Device } from '../device/Device';

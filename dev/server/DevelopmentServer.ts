@@ -1,4 +1,5 @@
 import axios, { type AxiosInstance } from 'axios';
+
 import type { Credentials } from '../../src/libs/session/credentials';
 import type { SignInResult } from '../../src/types/api.generated';
 

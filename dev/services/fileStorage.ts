@@ -1,4 +1,5 @@
 import { createStore, delMany, entries, get, set } from 'idb-keyval';
+
 import type { FileStorageService } from '../../src/services/fileStorage.service';
 
 interface StoredFile {

@@ -1,4 +1,5 @@
 import { AxiosError, getAdapter } from 'axios';
+
 import type { NetworkService } from '../../src/services/network.service';
 import type { Unsubscribe } from '../../src/services/subscription';
 import { networkTransport, type Transport } from '../../src/services/transport';

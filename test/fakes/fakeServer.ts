@@ -13,7 +13,7 @@ import {
   buildRuleChange,
   buildRules,
 } from '../factories';
-import { type ApiCall, createFakeApi } from './fakeApi';
+import { createFakeApi, type ApiCall } from './fakeApi';
 import { createRequestHandlers, findById, saveById } from './requestHandlers';
 
 /** What the fake server knows. A test may replace a field at any time. */

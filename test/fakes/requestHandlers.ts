@@ -4,7 +4,7 @@ import type {
   RequestStatus,
 } from '../../src/types/api.generated';
 import { ALEX, buildEvent, buildOwnRequest } from '../factories';
-import { type ApiCall, ErrorReply } from './fakeApi';
+import { ErrorReply, type ApiCall } from './fakeApi';
 
 const PAGE_SIZE = 30;
 

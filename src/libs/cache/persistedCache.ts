@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import type { Unsubscribe } from '../../services/subscription';
 import { parseStoredText, type StorageItem } from '../storage/storageItem';
 import { queryKeys } from './queryKeys';
-import { getCachedOpenRequests, type HistoryData, keepRecentPages } from './requestCache';
+import { getCachedOpenRequests, keepRecentPages, type HistoryData } from './requestCache';
 
 /** Increment this when a query key or an API response changes shape. The old cache is dropped. */
 const CACHE_VERSION = 1;

@@ -5,9 +5,9 @@ import { queryKeys } from './queryKeys';
 import {
   getCachedDetail,
   getCachedOpenRequests,
-  type HistoryData,
   isNewerRequest,
   storeRequest,
+  type HistoryData,
 } from './requestCache';
 
 function createCache(openRequests: PurchaseRequest[], closedRequests: PurchaseRequest[] = []) {

@@ -1,11 +1,11 @@
 import {
   createContext,
-  type PropsWithChildren,
-  type ReactElement,
   useEffect,
   useEffectEvent,
   useRef,
   useState,
+  type PropsWithChildren,
+  type ReactElement,
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';

@@ -4,8 +4,8 @@ import { useColorScheme } from 'react-native';
 
 import {
   createEnvironment,
-  type EnvironmentOptions,
   flushPromises,
+  type EnvironmentOptions,
 } from '../../../test/environment';
 import { useTheme } from '../theme/useTheme';
 import { AppearanceProvider, useAppearance } from './useAppearance';

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type FailureCode, getFailureCode, getRetryAfterSeconds } from '../../services/apiError';
+import { getFailureCode, getRetryAfterSeconds, type FailureCode } from '../../services/apiError';
 
 /** Returns a function that gives the user's text for any failure. */
 export function useErrorMessage(): (error: unknown) => string {

@@ -1,12 +1,12 @@
 import { noop } from '@tanstack/react-query';
 import {
   createContext,
-  type PropsWithChildren,
-  type ReactElement,
   useCallback,
   useEffect,
   useMemo,
   useState,
+  type PropsWithChildren,
+  type ReactElement,
 } from 'react';
 
 import { useRequiredContext } from './useRequiredContext';

@@ -1,4 +1,4 @@
-import { type Context, useContext } from 'react';
+import { useContext, type Context } from 'react';
 
 /** Reads `context`, and throws if the component is rendered outside `providerName`. */
 export function useRequiredContext<Value>(

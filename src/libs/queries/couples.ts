@@ -1,4 +1,4 @@
-import { type QueryClient, useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, type QueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { formatISO } from 'date-fns/formatISO';
 
 import { FILE_TRANSFER_TIMEOUT_MS } from '../../services/http.service';

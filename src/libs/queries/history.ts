@@ -2,7 +2,7 @@ import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 
 import type { PurchaseRequestPage } from '../../types/api.generated';
-import { type HistoryFilters, queryKeys } from '../cache/queryKeys';
+import { queryKeys, type HistoryFilters } from '../cache/queryKeys';
 import { flattenHistory, hasOlderPages, keepRecentPages } from '../cache/requestCache';
 import { useCouple } from '../hooks/useCouple';
 import { useSession } from '../hooks/useSession';

@@ -1,7 +1,7 @@
 import {
   useMutation,
-  type UseMutationResult,
   useQuery,
+  type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 

@@ -2,8 +2,8 @@ import { act } from '@testing-library/react-native';
 
 import { advanceTime } from '../../../test/environment';
 import { buildNotification, buildRequest } from '../../../test/factories';
-import { renderScreen } from '../../../test/renderScreen';
 import { renderAppHook } from '../../../test/renderAppHook';
+import { renderScreen } from '../../../test/renderScreen';
 import { useMarkResourceRead, useNotices } from './notifications';
 import { useTransitionRequest } from './requestActions';
 

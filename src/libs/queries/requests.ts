@@ -1,4 +1,4 @@
-import { notifyManager, type QueryKey, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { notifyManager, useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo, useSyncExternalStore } from 'react';
 
 import type {

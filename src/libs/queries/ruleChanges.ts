@@ -1,8 +1,8 @@
 import {
-  type QueryClient,
   useMutation,
-  type UseMutationResult,
   useQuery,
+  type QueryClient,
+  type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 

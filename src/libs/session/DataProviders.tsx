@@ -1,5 +1,5 @@
 import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
-import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { createQueryClient } from '../cache/queryClient';

@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 
 import { subscribeToLiveUpdates } from '../cache/liveUpdates';
 import { AppLockProvider } from '../hooks/useAppLock';

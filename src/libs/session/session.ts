@@ -11,7 +11,7 @@ import type { SocketService } from '../../services/socket.service';
 import { persistQueryCache, restoreQueryCache } from '../cache/persistedCache';
 import { createQueryClient, refreshQueries } from '../cache/queryClient';
 import { queryKeys } from '../cache/queryKeys';
-import { type ActionQueue, startActionQueue } from '../queue/actionQueue';
+import { startActionQueue, type ActionQueue } from '../queue/actionQueue';
 import { createUserItemGetter } from '../storage/userData';
 import type { Credentials } from './credentials';
 import { removeUnusedUploads } from './unusedUploads';

@@ -5,10 +5,10 @@ import { getFailureCode } from '../../services/apiError';
 import type { Services } from '../../services/services';
 import { removeAppLockSetting, removeCachedData, removeUnsentData } from '../storage/userData';
 import {
-  type Credentials,
   loadCredentials,
   removeCredentials,
   saveCredentials,
+  type Credentials,
 } from './credentials';
 import { createApiClient, openSession, type Session } from './session';
 
