@@ -11,7 +11,7 @@ import { useOpenRequests } from '../src/libs/queries/requests';
 import { useDroppedActions } from '../src/libs/queue/useDroppedActions';
 import { useQueuedActions } from '../src/libs/queue/useQueuedActions';
 import type { EnvironmentOptions } from './environment';
-import { buildNewRequest, buildRequest } from './factories';
+import { buildNewRequest, buildRequest } from './factories/requests';
 import { renderAppHook } from './renderAppHook';
 
 function useQueueHooks() {

@@ -1,6 +1,6 @@
 import type { QueuedAction } from '../src/libs/queue/queueStore';
 import type { Environment } from './environment';
-import { buildNewRequest } from './factories';
+import { buildNewRequest } from './factories/requests';
 
 /** A `prepare` option that queues one new request. It stays unsent, because its route fails. */
 export function storeUnsentRequest({ api, device }: Environment): void {

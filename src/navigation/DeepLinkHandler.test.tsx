@@ -1,14 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildUnpairedMe } from '../../test/accountFactories';
 import { startFakeClock } from '../../test/clock';
 import type { EnvironmentOptions } from '../../test/environment';
-import {
-  buildClosedRequest,
-  buildMe,
-  buildPairingCouple,
-  buildRuleChange,
-} from '../../test/factories';
+import { buildMe, buildPairingCouple, buildUnpairedMe } from '../../test/factories/accounts';
+import { buildClosedRequest } from '../../test/factories/requests';
+import { buildRuleChange } from '../../test/factories/rules';
 import { renderApp } from '../../test/renderApp';
 import { submitSignInForms } from '../../test/submitSignInForms';
 

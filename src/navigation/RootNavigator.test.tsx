@@ -1,8 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildUnpairedMe } from '../../test/accountFactories';
 import { startFakeClock } from '../../test/clock';
-import { buildCouple, buildMe, buildPairingCouple, buildPushMessage } from '../../test/factories';
+import {
+  buildCouple,
+  buildMe,
+  buildPairingCouple,
+  buildUnpairedMe,
+} from '../../test/factories/accounts';
+import { buildPushMessage } from '../../test/factories/notifications';
 import { renderApp } from '../../test/renderApp';
 import { submitSignInForms } from '../../test/submitSignInForms';
 

@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 
 import { startFakeClock } from '../../test/clock';
 import { advanceTime } from '../../test/environment';
-import { buildOwnRequest, buildRequests } from '../../test/factories';
+import { buildOwnRequest, buildRequests } from '../../test/factories/requests';
 import { renderApp } from '../../test/renderApp';
 
 beforeEach(startFakeClock);

@@ -6,13 +6,8 @@ import type {
   RuleChange,
   Rules,
 } from '../../src/types/api.generated';
-import {
-  buildCouple,
-  buildMe,
-  buildPairingCouple,
-  buildRuleChange,
-  buildRules,
-} from '../factories';
+import { buildCouple, buildMe, buildPairingCouple } from '../factories/accounts';
+import { buildRuleChange, buildRules } from '../factories/rules';
 import { createFakeApi, type ApiCall } from './fakeApi';
 import { createRequestHandlers, findById, saveById } from './requestHandlers';
 

@@ -3,7 +3,8 @@ import type {
   RequestAction,
   RequestStatus,
 } from '../../src/types/api.generated';
-import { ALEX, buildEvent, buildOwnRequest } from '../factories';
+import { ALEX } from '../factories/accounts';
+import { buildEvent, buildOwnRequest } from '../factories/requests';
 import { ErrorReply, type ApiCall } from './fakeApi';
 
 const PAGE_SIZE = 30;

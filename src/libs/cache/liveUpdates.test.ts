@@ -1,12 +1,9 @@
 import { act } from '@testing-library/react-native';
 
-import {
-  buildMe,
-  buildNotification,
-  buildPairingCouple,
-  buildRequest,
-  buildRules,
-} from '../../../test/factories';
+import { buildMe, buildPairingCouple } from '../../../test/factories/accounts';
+import { buildNotification } from '../../../test/factories/notifications';
+import { buildRequest } from '../../../test/factories/requests';
+import { buildRules } from '../../../test/factories/rules';
 import { renderAppHook } from '../../../test/renderAppHook';
 import { useCouple } from '../hooks/useCouple';
 import { useNotices } from '../queries/notifications';

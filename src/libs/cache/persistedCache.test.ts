@@ -1,10 +1,6 @@
 import { advanceTime, type EnvironmentOptions } from '../../../test/environment';
-import {
-  buildClosedRequest,
-  buildRequest,
-  buildRequests,
-  buildRules,
-} from '../../../test/factories';
+import { buildClosedRequest, buildRequest, buildRequests } from '../../../test/factories/requests';
+import { buildRules } from '../../../test/factories/rules';
 import { renderAppHook } from '../../../test/renderAppHook';
 import { useSession } from '../hooks/useSession';
 import { useHistory } from '../queries/history';

@@ -1,4 +1,4 @@
-import { buildClosedRequest, buildRequest } from '../../../test/factories';
+import { buildClosedRequest, buildRequest } from '../../../test/factories/requests';
 import type { PurchaseRequest } from '../../types/api.generated';
 import { createQueryClient } from './queryClient';
 import { queryKeys } from './queryKeys';

@@ -1,9 +1,5 @@
-import {
-  buildOwnRequest,
-  buildRequest,
-  buildRuleChange,
-  buildRules,
-} from '../../../test/factories';
+import { buildOwnRequest, buildRequest } from '../../../test/factories/requests';
+import { buildRuleChange, buildRules } from '../../../test/factories/rules';
 import { renderAppHook } from '../../../test/renderAppHook';
 import { useAnswerCount } from './useAnswerCount';
 

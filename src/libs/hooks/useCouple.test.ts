@@ -1,4 +1,4 @@
-import { ALEX, buildCouple, buildMe, buildPairingCouple } from '../../../test/factories';
+import { ALEX, buildCouple, buildMe, buildPairingCouple } from '../../../test/factories/accounts';
 import { renderAppHook } from '../../../test/renderAppHook';
 import { useCouple } from './useCouple';
 

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { Button } from 'react-native';
 
-import { buildRules } from '../../../test/factories';
+import { buildRules } from '../../../test/factories/rules';
 import { renderScreen } from '../../../test/renderScreen';
 import { useRules } from '../queries/rules';
 import { useRefresh } from './useRefresh';

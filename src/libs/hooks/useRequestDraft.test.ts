@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
 
-import { buildDraft } from '../../../test/factories';
+import { buildDraft } from '../../../test/factories/requests';
 import { renderAppHook } from '../../../test/renderAppHook';
 import { useRequestDraft } from './useRequestDraft';
 

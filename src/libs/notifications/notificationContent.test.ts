@@ -1,4 +1,4 @@
-import { buildNotification } from '../../../test/factories';
+import { buildNotification } from '../../../test/factories/notifications';
 import { renderAppHook } from '../../../test/renderAppHook';
 import type { NotificationType } from '../../types/api.generated';
 import { useNotificationText } from './notificationContent';

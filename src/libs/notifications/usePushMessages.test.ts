@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 
 import type { EnvironmentOptions } from '../../../test/environment';
-import { buildPushMessage } from '../../../test/factories';
+import { buildPushMessage } from '../../../test/factories/notifications';
 import { renderAppHook } from '../../../test/renderAppHook';
 import { usePendingLink } from '../hooks/usePendingLink';
 import { useVisibleToast } from '../hooks/useToast';

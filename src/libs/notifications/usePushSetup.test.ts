@@ -1,4 +1,4 @@
-import { buildMe, buildPairingCouple, buildUser } from '../../../test/factories';
+import { buildMe, buildPairingCouple, buildUser } from '../../../test/factories/accounts';
 import { renderAppHook } from '../../../test/renderAppHook';
 import { useNotificationProblem } from './usePushSetup';
 

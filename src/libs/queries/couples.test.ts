@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
 
-import { buildMe, buildPairingCouple } from '../../../test/factories';
+import { buildMe, buildPairingCouple } from '../../../test/factories/accounts';
 import { renderAppHook } from '../../../test/renderAppHook';
 import type { Me } from '../../types/api.generated';
 import {

@@ -1,6 +1,7 @@
 import { act } from '@testing-library/react-native';
 
-import { buildClosedRequest, buildCouple, buildMe, buildRequests } from '../../../test/factories';
+import { buildCouple, buildMe } from '../../../test/factories/accounts';
+import { buildClosedRequest, buildRequests } from '../../../test/factories/requests';
 import { renderAppHook } from '../../../test/renderAppHook';
 import { useHistory } from './history';
 

@@ -1,7 +1,8 @@
 import { act } from '@testing-library/react-native';
 
 import { advanceTime } from '../../../test/environment';
-import { buildNotification, buildRequest } from '../../../test/factories';
+import { buildNotification } from '../../../test/factories/notifications';
+import { buildRequest } from '../../../test/factories/requests';
 import { renderAppHook } from '../../../test/renderAppHook';
 import { renderScreen } from '../../../test/renderScreen';
 import { useMarkResourceRead, useNotices } from './notifications';

@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 
 import { advanceTime } from '../../../test/environment';
-import { buildNewRequest, buildRequests } from '../../../test/factories';
+import { buildNewRequest, buildRequests } from '../../../test/factories/requests';
 import { renderAppHook } from '../../../test/renderAppHook';
 import { useCopyPhoto, usePhotoUri } from './photos';
 import { useCreateRequest } from './requestActions';

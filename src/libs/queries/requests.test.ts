@@ -6,7 +6,7 @@ import {
   buildNewRequest,
   buildRequest,
   buildRequests,
-} from '../../../test/factories';
+} from '../../../test/factories/requests';
 import { renderAppHook } from '../../../test/renderAppHook';
 import { renderQueue } from '../../../test/renderQueue';
 import { useCreateRequest, useSendReminder } from './requestActions';

@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
 
-import { buildRuleChange, buildRules } from '../../../test/factories';
+import { buildRuleChange, buildRules } from '../../../test/factories/rules';
 import { renderAppHook } from '../../../test/renderAppHook';
 import { useDecideRuleChange, useProposeRuleChange, useRuleChange } from './ruleChanges';
 import { useRules } from './rules';

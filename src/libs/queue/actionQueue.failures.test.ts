@@ -1,7 +1,8 @@
 import { act } from '@testing-library/react-native';
 
 import { advanceTime } from '../../../test/environment';
-import { buildCouple, buildMe, buildRequest } from '../../../test/factories';
+import { buildCouple, buildMe } from '../../../test/factories/accounts';
+import { buildRequest } from '../../../test/factories/requests';
 import { renderQueue } from '../../../test/renderQueue';
 
 jest.useFakeTimers();

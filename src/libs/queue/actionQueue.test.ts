@@ -1,5 +1,5 @@
 import { advanceTime } from '../../../test/environment';
-import { buildClosedRequest } from '../../../test/factories';
+import { buildClosedRequest } from '../../../test/factories/requests';
 import { failStorageWrites } from '../../../test/fakes/fakeStorage';
 import { renderQueue } from '../../../test/renderQueue';
 

@@ -2,7 +2,8 @@ import { act } from '@testing-library/react-native';
 import { useContext } from 'react';
 
 import { advanceTime, type EnvironmentOptions } from '../../../test/environment';
-import { buildDraft, buildMe, buildRequest, buildUser } from '../../../test/factories';
+import { buildMe, buildUser } from '../../../test/factories/accounts';
+import { buildDraft, buildRequest } from '../../../test/factories/requests';
 import { renderAppHook } from '../../../test/renderAppHook';
 import { queryKeys } from '../cache/queryKeys';
 import { useSessionManager } from '../hooks/useSession';

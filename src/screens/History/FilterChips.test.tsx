@@ -3,7 +3,8 @@ import { Keyboard } from 'react-native';
 
 import { startFakeClock } from '../../../test/clock';
 import type { EnvironmentOptions } from '../../../test/environment';
-import { buildCategory, buildClosedRequest, buildRules } from '../../../test/factories';
+import { buildClosedRequest } from '../../../test/factories/requests';
+import { buildCategory, buildRules } from '../../../test/factories/rules';
 import { getLabelsByRole } from '../../../test/getLabelsByRole';
 import { renderApp } from '../../../test/renderApp';
 

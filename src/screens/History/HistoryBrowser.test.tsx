@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { startFakeClock } from '../../../test/clock';
 import { advanceTime } from '../../../test/environment';
-import { buildClosedRequest } from '../../../test/factories';
+import { buildClosedRequest } from '../../../test/factories/requests';
 import { getLabelsByRole } from '../../../test/getLabelsByRole';
 import { renderScreen } from '../../../test/renderScreen';
 import type { HistoryParams } from '../../navigation/types';

@@ -3,7 +3,7 @@ import { FlatList, ScrollView } from 'react-native';
 
 import { startFakeClock } from '../../../test/clock';
 import { advanceTime } from '../../../test/environment';
-import { buildClosedRequest, buildRequests } from '../../../test/factories';
+import { buildClosedRequest, buildRequests } from '../../../test/factories/requests';
 import { pullToRefresh } from '../../../test/gestures';
 import { renderScreen } from '../../../test/renderScreen';
 import { HistoryScreen } from './HistoryScreen';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { startFakeClock } from '../../../test/clock';
-import { buildClosedRequest, buildRequest } from '../../../test/factories';
+import { buildClosedRequest, buildRequest } from '../../../test/factories/requests';
 import { pullToRefresh } from '../../../test/gestures';
 import { renderScreen } from '../../../test/renderScreen';
 import { HistoryScreen } from './HistoryScreen';

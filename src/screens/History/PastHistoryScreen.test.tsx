@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildPastCouple, buildUnpairedMe } from '../../../test/accountFactories';
 import { startFakeClock } from '../../../test/clock';
 import type { EnvironmentOptions } from '../../../test/environment';
-import { buildClosedRequest, buildMe } from '../../../test/factories';
+import { buildMe, buildPastCouple, buildUnpairedMe } from '../../../test/factories/accounts';
+import { buildClosedRequest } from '../../../test/factories/requests';
 import { getLabelsByRole } from '../../../test/getLabelsByRole';
 import { renderApp } from '../../../test/renderApp';
 

@@ -2,16 +2,15 @@ import { screen } from '@testing-library/react-native';
 
 import { getTimestamp, startFakeClock } from '../../../test/clock';
 import { advanceTime } from '../../../test/environment';
+import { ALEX, SAM } from '../../../test/factories/accounts';
 import {
-  ALEX,
+  buildCompromiseRequest,
   buildOwnRequest,
+  buildPausedRequest,
   buildRequest,
-  buildRuleChange,
-  buildRules,
-  SAM,
-} from '../../../test/factories';
+} from '../../../test/factories/requests';
+import { buildRuleChange, buildRules } from '../../../test/factories/rules';
 import { renderScreen } from '../../../test/renderScreen';
-import { buildCompromiseRequest, buildPausedRequest } from '../../../test/requestFactories';
 import * as screenListModule from '../../components/ScreenList';
 import { HomeScreen } from './HomeScreen';
 

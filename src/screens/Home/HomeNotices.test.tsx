@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { startFakeClock } from '../../../test/clock';
-import { buildMe, buildNotification, buildUser } from '../../../test/factories';
+import { buildMe, buildUser } from '../../../test/factories/accounts';
+import { buildNotification } from '../../../test/factories/notifications';
 import { renderScreen } from '../../../test/renderScreen';
 import { HomeScreen } from './HomeScreen';
 

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { startFakeClock } from '../../../test/clock';
-import { buildNotification, buildRequest } from '../../../test/factories';
+import { buildNotification } from '../../../test/factories/notifications';
+import { buildOwnClosedRequest, buildRequest } from '../../../test/factories/requests';
 import { renderApp } from '../../../test/renderApp';
 import { fillRequestForm, getSubmitButton } from '../../../test/renderNewRequest';
-import { buildOwnClosedRequest } from '../../../test/requestFactories';
 
 const DROPPED_TITLE = 'Your request “Rain jacket” wasn’t sent.';
 

@@ -5,9 +5,8 @@ import {
   buildClosedRequest,
   buildOwnRequest,
   buildRequest,
-  buildRuleChange,
-  buildRules,
-} from '../../../test/factories';
+} from '../../../test/factories/requests';
+import { buildRuleChange, buildRules } from '../../../test/factories/rules';
 import { pullToRefresh } from '../../../test/gestures';
 import { publishRequest } from '../../../test/renderRequest';
 import { renderScreen } from '../../../test/renderScreen';

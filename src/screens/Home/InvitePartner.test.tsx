@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { getTimestamp, startFakeClock } from '../../../test/clock';
 import { advanceTime } from '../../../test/environment';
-import { buildMe, buildPairingCouple } from '../../../test/factories';
+import { buildMe, buildPairingCouple } from '../../../test/factories/accounts';
 import { renderScreen } from '../../../test/renderScreen';
 import { HomeScreen } from './HomeScreen';
 

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { getTimestamp, startFakeClock } from '../../../test/clock';
-import { buildCouple, buildMe, buildRuleChange, buildRules } from '../../../test/factories';
+import { buildCouple, buildMe } from '../../../test/factories/accounts';
+import { buildRuleChange, buildRules } from '../../../test/factories/rules';
 import { renderScreen } from '../../../test/renderScreen';
 import type { Rules } from '../../types/api.generated';
 import { HomeScreen } from './HomeScreen';

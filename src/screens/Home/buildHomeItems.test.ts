@@ -1,5 +1,11 @@
-import { ALEX, buildOwnRequest, buildRequests, buildRuleChange } from '../../../test/factories';
-import { buildCompromiseRequest, buildPausedRequest } from '../../../test/requestFactories';
+import { ALEX } from '../../../test/factories/accounts';
+import {
+  buildCompromiseRequest,
+  buildOwnRequest,
+  buildPausedRequest,
+  buildRequests,
+} from '../../../test/factories/requests';
+import { buildRuleChange } from '../../../test/factories/rules';
 import { addSendingState } from '../../libs/queue/displayedRequest';
 import type { PurchaseRequest } from '../../types/api.generated';
 import { buildHomeItems } from './buildHomeItems';

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 
 import { startFakeClock } from '../../../test/clock';
-import { buildPushMessage } from '../../../test/factories';
+import { buildPushMessage } from '../../../test/factories/notifications';
 import { renderApp } from '../../../test/renderApp';
 import { storeUnsentRequest } from '../../../test/storeUnsentRequest';
 

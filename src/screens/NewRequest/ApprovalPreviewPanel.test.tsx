@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { startFakeClock } from '../../../test/clock';
-import { buildCategory, buildRules } from '../../../test/factories';
+import { buildCategory, buildRules } from '../../../test/factories/rules';
 import { fillRequestForm, getSubmitButton, renderNewRequest } from '../../../test/renderNewRequest';
 
 const NEEDS_ANSWER = "Needs your partner's answer";

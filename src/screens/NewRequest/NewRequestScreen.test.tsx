@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { startFakeClock } from '../../../test/clock';
-import { buildCategory, buildRules } from '../../../test/factories';
+import { buildCategory, buildRules } from '../../../test/factories/rules';
 import { failStorageWrites } from '../../../test/fakes/fakeStorage';
 import { pressTwice } from '../../../test/gestures';
 import { fillRequestForm, getSubmitButton, renderNewRequest } from '../../../test/renderNewRequest';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { startFakeClock } from '../../../test/clock';
-import { buildCouple, buildMe } from '../../../test/factories';
+import { buildCouple, buildMe } from '../../../test/factories/accounts';
 import { fillRequestForm, getSubmitButton, renderNewRequest } from '../../../test/renderNewRequest';
 
 beforeEach(startFakeClock);

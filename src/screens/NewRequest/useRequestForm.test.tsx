@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { startFakeClock } from '../../../test/clock';
-import { buildCategory, buildDraft, buildNewRequest, buildRules } from '../../../test/factories';
+import { buildDraft, buildNewRequest } from '../../../test/factories/requests';
+import { buildCategory, buildRules } from '../../../test/factories/rules';
 import { fillRequestForm, getSubmitButton, renderNewRequest } from '../../../test/renderNewRequest';
 
 beforeEach(startFakeClock);

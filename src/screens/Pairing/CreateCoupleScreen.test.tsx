@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildUnpairedMe } from '../../../test/accountFactories';
 import { startFakeClock } from '../../../test/clock';
 import type { EnvironmentOptions } from '../../../test/environment';
-import { buildUser } from '../../../test/factories';
+import { buildUnpairedMe, buildUser } from '../../../test/factories/accounts';
 import { renderApp } from '../../../test/renderApp';
 import { renderScreen } from '../../../test/renderScreen';
 import { CreateCoupleScreen } from './CreateCoupleScreen';

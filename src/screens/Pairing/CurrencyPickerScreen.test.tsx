@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildUnpairedMe } from '../../../test/accountFactories';
 import { startFakeClock } from '../../../test/clock';
 import { advanceTime, type EnvironmentOptions } from '../../../test/environment';
+import { buildUnpairedMe } from '../../../test/factories/accounts';
 import { getLabelsByRole } from '../../../test/getLabelsByRole';
 import { renderScreen } from '../../../test/renderScreen';
 import { CurrencyPickerScreen } from './CurrencyPickerScreen';

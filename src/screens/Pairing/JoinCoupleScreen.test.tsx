@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildUnpairedMe } from '../../../test/accountFactories';
 import { startFakeClock } from '../../../test/clock';
+import { buildUnpairedMe } from '../../../test/factories/accounts';
 import { renderScreen } from '../../../test/renderScreen';
 import { JoinCoupleScreen } from './JoinCoupleScreen';
 

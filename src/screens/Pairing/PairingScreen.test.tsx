@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildPastCouple, buildUnpairedMe } from '../../../test/accountFactories';
 import { startFakeClock } from '../../../test/clock';
 import type { EnvironmentOptions } from '../../../test/environment';
-import { buildNotification } from '../../../test/factories';
+import { buildPastCouple, buildUnpairedMe } from '../../../test/factories/accounts';
+import { buildNotification } from '../../../test/factories/notifications';
 import { renderScreen } from '../../../test/renderScreen';
 import { storeUnsentRequest } from '../../../test/storeUnsentRequest';
 import { PairingScreen } from './PairingScreen';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildRequest } from '../../../test/factories';
+import { buildRequest } from '../../../test/factories/requests';
 import { renderRequestRoute } from '../../../test/renderRequest';
 import { PhotoScreen } from './PhotoScreen';
 

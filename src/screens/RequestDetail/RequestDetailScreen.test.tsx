@@ -2,15 +2,15 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { startFakeClock } from '../../../test/clock';
+import { buildNotification } from '../../../test/factories/notifications';
 import {
   buildClosedRequest,
-  buildNotification,
+  buildOwnClosedRequest,
   buildOwnRequest,
   buildRequest,
-} from '../../../test/factories';
+} from '../../../test/factories/requests';
 import { pullToRefresh } from '../../../test/gestures';
 import { publishRequest, renderRequestDetail } from '../../../test/renderRequest';
-import { buildOwnClosedRequest } from '../../../test/requestFactories';
 
 beforeEach(startFakeClock);
 

@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { startFakeClock } from '../../../test/clock';
 import type { EnvironmentOptions } from '../../../test/environment';
-import { buildNotification, buildRuleChange } from '../../../test/factories';
+import { buildNotification } from '../../../test/factories/notifications';
+import { buildRuleChange, buildRuleChangeOfKind } from '../../../test/factories/rules';
 import { getLabelsByRole } from '../../../test/getLabelsByRole';
 import { renderScreen } from '../../../test/renderScreen';
-import { buildRuleChangeOfKind } from '../../../test/ruleChangeFactories';
 import { RuleChangeScreen } from './RuleChangeScreen';
 
 beforeEach(startFakeClock);

@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { startFakeClock } from '../../../test/clock';
-import { buildAgreement, buildRules } from '../../../test/factories';
+import { buildAgreement, buildRuleChangeOfKind, buildRules } from '../../../test/factories/rules';
 import { renderScreen } from '../../../test/renderScreen';
-import { buildRuleChangeOfKind } from '../../../test/ruleChangeFactories';
 import type { Rules } from '../../types/api.generated';
 import { RulesScreen } from './RulesScreen';
 

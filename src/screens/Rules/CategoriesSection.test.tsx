@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { startFakeClock } from '../../../test/clock';
-import { buildCategory, buildRules } from '../../../test/factories';
+import { buildCategory, buildRuleChangeOfKind, buildRules } from '../../../test/factories/rules';
 import { getLabelsByRole } from '../../../test/getLabelsByRole';
 import { renderScreen } from '../../../test/renderScreen';
-import { buildRuleChangeOfKind } from '../../../test/ruleChangeFactories';
 import type { Rules } from '../../types/api.generated';
 import { RulesScreen } from './RulesScreen';
 

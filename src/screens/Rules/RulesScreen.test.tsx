@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { startFakeClock } from '../../../test/clock';
-import { buildMe, buildPairingCouple, buildRuleChange, buildRules } from '../../../test/factories';
+import { buildMe, buildPairingCouple } from '../../../test/factories/accounts';
+import { buildRuleChange, buildRules } from '../../../test/factories/rules';
 import { renderApp } from '../../../test/renderApp';
 import { renderScreen } from '../../../test/renderScreen';
 import { RulesScreen } from './RulesScreen';

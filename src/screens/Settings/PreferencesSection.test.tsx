@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { startFakeClock } from '../../../test/clock';
-import { buildMe, buildUser } from '../../../test/factories';
+import { buildMe, buildUser } from '../../../test/factories/accounts';
 import { failStorageWrites } from '../../../test/fakes/fakeStorage';
 import { renderScreen } from '../../../test/renderScreen';
 import { SettingsScreen } from './SettingsScreen';

@@ -1,8 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildPastCouple, buildUnpairedMe } from '../../../test/accountFactories';
 import { startFakeClock } from '../../../test/clock';
-import { buildMe, buildPairingCouple } from '../../../test/factories';
+import {
+  buildMe,
+  buildPairingCouple,
+  buildPastCouple,
+  buildUnpairedMe,
+} from '../../../test/factories/accounts';
 import { getLabelsByRole } from '../../../test/getLabelsByRole';
 import { renderScreen } from '../../../test/renderScreen';
 import { SettingsScreen } from './SettingsScreen';

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { getTimestamp, startFakeClock } from '../../../../test/clock';
 import { advanceTime } from '../../../../test/environment';
-import { buildOwnRequest } from '../../../../test/factories';
+import { buildOwnRequest } from '../../../../test/factories/requests';
 import { renderRequestDetail } from '../../../../test/renderRequest';
 
 const REMINDER = { name: 'Send a gentle reminder' };

@@ -1,21 +1,16 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { startFakeClock } from '../../../../test/clock';
+import { ALEX, buildCouple, buildMe, SAM } from '../../../../test/factories/accounts';
 import {
-  ALEX,
   buildClosedRequest,
-  buildCouple,
-  buildMe,
-  buildOwnRequest,
-  buildRequest,
-  SAM,
-} from '../../../../test/factories';
-import { renderRequestDetail } from '../../../../test/renderRequest';
-import {
   buildCompromiseRequest,
   buildOwnClosedRequest,
+  buildOwnRequest,
   buildPausedRequest,
-} from '../../../../test/requestFactories';
+  buildRequest,
+} from '../../../../test/factories/requests';
+import { renderRequestDetail } from '../../../../test/renderRequest';
 import { RequestActions } from './RequestActions';
 
 const APPROVED_STATUSES = [

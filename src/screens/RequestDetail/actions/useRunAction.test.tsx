@@ -1,15 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
 import { startFakeClock } from '../../../../test/clock';
-import { buildClosedRequest, buildOwnRequest, buildRequest } from '../../../../test/factories';
+import {
+  buildClosedRequest,
+  buildCompromiseRequest,
+  buildOwnClosedRequest,
+  buildOwnRequest,
+  buildPausedRequest,
+  buildRequest,
+} from '../../../../test/factories/requests';
 import { failStorageWrites } from '../../../../test/fakes/fakeStorage';
 import { pressTwice } from '../../../../test/gestures';
 import { renderRequestDetail } from '../../../../test/renderRequest';
-import {
-  buildCompromiseRequest,
-  buildOwnClosedRequest,
-  buildPausedRequest,
-} from '../../../../test/requestFactories';
 
 beforeEach(startFakeClock);
 

@@ -2,21 +2,18 @@ import { act, screen } from '@testing-library/react-native';
 
 import { getTimestamp, startFakeClock } from '../../../../test/clock';
 import { advanceTime } from '../../../../test/environment';
+import { ALEX, SAM } from '../../../../test/factories/accounts';
+import { buildNotification } from '../../../../test/factories/notifications';
 import {
-  ALEX,
   buildClosedRequest,
-  buildEvent,
-  buildNotification,
-  buildOwnRequest,
-  buildRequest,
-  SAM,
-} from '../../../../test/factories';
-import { publishRequest, renderRequestDetail } from '../../../../test/renderRequest';
-import {
   buildCompromiseRequest,
+  buildEvent,
   buildOwnClosedRequest,
+  buildOwnRequest,
   buildPausedRequest,
-} from '../../../../test/requestFactories';
+  buildRequest,
+} from '../../../../test/factories/requests';
+import { publishRequest, renderRequestDetail } from '../../../../test/renderRequest';
 
 beforeEach(startFakeClock);
 

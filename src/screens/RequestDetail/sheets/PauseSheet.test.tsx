@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { startFakeClock } from '../../../../test/clock';
-import { buildRequest } from '../../../../test/factories';
+import { buildPausedRequest, buildRequest } from '../../../../test/factories/requests';
 import { publishRequest, renderRequestRoute } from '../../../../test/renderRequest';
-import { buildPausedRequest } from '../../../../test/requestFactories';
 import { PauseSheet } from './PauseSheet';
 
 function renderSheet() {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { startFakeClock } from '../../../../test/clock';
-import { buildRequest } from '../../../../test/factories';
+import { buildRequest } from '../../../../test/factories/requests';
 import { failStorageWrites } from '../../../../test/fakes/fakeStorage';
 import { pressTwice } from '../../../../test/gestures';
 import { renderRequestRoute } from '../../../../test/renderRequest';

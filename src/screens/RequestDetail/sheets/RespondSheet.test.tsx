@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { startFakeClock } from '../../../../test/clock';
-import { buildAgreement, buildRequest, buildRules } from '../../../../test/factories';
+import { buildRequest } from '../../../../test/factories/requests';
+import { buildAgreement, buildRules } from '../../../../test/factories/rules';
 import { renderRequestRoute } from '../../../../test/renderRequest';
 import type { Answer } from '../../../navigation/types';
 import { RespondSheet } from './RespondSheet';

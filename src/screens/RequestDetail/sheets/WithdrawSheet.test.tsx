@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { startFakeClock } from '../../../../test/clock';
-import { buildOwnRequest } from '../../../../test/factories';
+import { buildOwnClosedRequest, buildOwnRequest } from '../../../../test/factories/requests';
 import { renderApp } from '../../../../test/renderApp';
 import { publishRequest, renderRequestRoute } from '../../../../test/renderRequest';
-import { buildOwnClosedRequest } from '../../../../test/requestFactories';
 import { WithdrawSheet } from './WithdrawSheet';
 
 const BUTTON_NAMES = ['Withdraw request', 'Withdraw and edit'];

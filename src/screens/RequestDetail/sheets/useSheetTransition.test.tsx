@@ -1,11 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import { startFakeClock } from '../../../../test/clock';
-import { buildClosedRequest, buildEvent, buildRequest } from '../../../../test/factories';
+import {
+  buildClosedRequest,
+  buildEvent,
+  buildPausedRequest,
+  buildRequest,
+} from '../../../../test/factories/requests';
 import { failStorageWrites } from '../../../../test/fakes/fakeStorage';
 import { pressTwice } from '../../../../test/gestures';
 import { publishRequest, renderRequestRoute } from '../../../../test/renderRequest';
-import { buildPausedRequest } from '../../../../test/requestFactories';
 import { RespondSheet } from './RespondSheet';
 
 const TRANSITION_ROUTE = 'POST /requests/:id/transition';

@@ -1,17 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildPastCouple } from '../../../../test/accountFactories';
 import { getTimestamp, startFakeClock } from '../../../../test/clock';
+import { ALEX, buildMe, buildPastCouple } from '../../../../test/factories/accounts';
 import {
-  ALEX,
   buildClosedRequest,
   buildEvent,
-  buildMe,
   buildOwnRequest,
+  buildPausedRequest,
   buildRequest,
-} from '../../../../test/factories';
+} from '../../../../test/factories/requests';
 import { renderRequestDetail } from '../../../../test/renderRequest';
-import { buildPausedRequest } from '../../../../test/requestFactories';
 import type { RequestEvent } from '../../../types/api.generated';
 
 beforeEach(startFakeClock);

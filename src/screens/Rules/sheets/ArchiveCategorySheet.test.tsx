@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { startFakeClock } from '../../../../test/clock';
-import { buildCategory, buildRules } from '../../../../test/factories';
+import { buildCategory, buildRules } from '../../../../test/factories/rules';
 import { getLabelsByRole } from '../../../../test/getLabelsByRole';
 import { renderScreen } from '../../../../test/renderScreen';
 import { ArchiveCategorySheet } from './ArchiveCategorySheet';

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { startFakeClock } from '../../../../test/clock';
 import type { EnvironmentOptions } from '../../../../test/environment';
-import { buildCouple, buildMe, buildRuleChange, buildRules } from '../../../../test/factories';
+import { buildCouple, buildMe } from '../../../../test/factories/accounts';
+import { buildRuleChange, buildRules } from '../../../../test/factories/rules';
 import { renderScreen } from '../../../../test/renderScreen';
 import { ChangeLimitSheet } from './ChangeLimitSheet';
 

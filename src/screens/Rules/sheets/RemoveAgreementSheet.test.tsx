@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { startFakeClock } from '../../../../test/clock';
-import { buildAgreement } from '../../../../test/factories';
+import { buildAgreement } from '../../../../test/factories/rules';
 import { renderScreen } from '../../../../test/renderScreen';
 import { RemoveAgreementSheet } from './RemoveAgreementSheet';
 

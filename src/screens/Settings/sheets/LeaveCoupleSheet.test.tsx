@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { startFakeClock } from '../../../../test/clock';
-import { buildMe, buildPairingCouple } from '../../../../test/factories';
+import { buildMe, buildPairingCouple } from '../../../../test/factories/accounts';
 import { renderSettingsSheet } from '../../../../test/renderSettingsSheet';
 
 beforeEach(startFakeClock);
