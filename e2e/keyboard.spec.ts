@@ -21,3 +21,11 @@ test('the Respond note and Confirm stay above the keyboard', async ({ alex, sam,
   await expect(phone.getByLabel('Your suggestion')).toBeInViewport({ ratio: 1 });
   await expect(phone.getByRole('button', { name: 'Confirm' })).toBeInViewport({ ratio: 1 });
 });
+
+test('submitting an empty request focuses the first invalid field', async ({ alex, openPhone }) => {
+  const phone = await openPhone(alex, { deepLink: 'twoyes://requests/new' });
+
+  await phone.pressButton('Ask Sam');
+
+  await expect(phone.getByLabel('Amount')).toBeFocused();
+});

@@ -2,9 +2,6 @@ import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { waitForStableLayout } from './waitForStableLayout';
 
-// These rules concern the Tab key of a desktop browser, which a phone does not have.
-const DESKTOP_RULES = ['aria-hidden-focus', 'scrollable-region-focusable'];
-
 /** Returns a description of each serious or critical violation that axe finds. */
 export async function findAccessibilityViolations(page: Page): Promise<string[]> {
   await waitForStableLayout(page);
@@ -12,7 +9,6 @@ export async function findAccessibilityViolations(page: Page): Promise<string[]>
     // The default mode opens a second page for each scan, which only cross-origin frames need.
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
-    .disableRules(DESKTOP_RULES)
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

@@ -52,6 +52,7 @@ export function CodeInput({
         onBlur={() => setFocusedField?.(null)}
         onFocus={() => setFocusedField?.(fieldRef.current)}
         rootStyle={styles.gap}
+        textInputStyle={styles.hiddenInput}
         renderCell={({ index, symbol, isFocused }) => (
           <View
             key={index}
@@ -73,6 +74,8 @@ export function CodeInput({
 
 const useStyles = createThemedStyles(colors => ({
   gap: { gap: spacing.sm },
+  // The input lies over the cells, which draw its text.
+  hiddenInput: { color: colors.transparent },
   cell: {
     alignItems: 'center',
     backgroundColor: colors.surface,

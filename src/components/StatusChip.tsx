@@ -21,7 +21,7 @@ export function StatusChip({ status, label }: StatusChipProps): ReactElement {
   return (
     <View style={[styles.chip, { backgroundColor: colors[`${tone}Tint`] }]}>
       <Icon name={icon} size={13} color={tone} />
-      <AppText variant="caption" color={tone} style={styles.label}>
+      <AppText variant="caption" color={tone} isTabular={status === 'paused'} style={styles.label}>
         {label ?? t(`status.${status}`)}
       </AppText>
     </View>
