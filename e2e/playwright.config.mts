@@ -32,7 +32,8 @@ export default defineConfig({
     actionTimeout: 20_000,
     baseURL: `http://127.0.0.1:${previewPort}`,
     hasTouch: true,
-    launchOptions: { executablePath: chromiumPath },
+    // Phones do not hint fonts, and hinting changes the width of text.
+    launchOptions: { executablePath: chromiumPath, args: ['--font-render-hinting=none'] },
     locale: 'en-US',
     reducedMotion: 'reduce',
     screenshot: 'only-on-failure',
