@@ -1,5 +1,5 @@
 import { NEW_REQUEST_LINK } from './support/deepLinks';
-import { restartAppAndWaitForPush, resumeApp } from './support/deviceSteps';
+import { restartAppAndWaitForPush } from './support/deviceSteps';
 import { expect, test } from './support/fixtures';
 import { buildUniqueEmail } from './support/identities';
 import { getHeading } from './support/navigationSteps';
@@ -116,6 +116,7 @@ test.describe('after a 401', () => {
 
 test('a response for the previous user is discarded after another user signs in', async ({
   alex,
+  sam,
   openPhone,
   server,
 }) => {
@@ -123,7 +124,8 @@ test('a response for the previous user is discarded after another user signs in'
   const phone = await openPhone(alex);
   await expect(getHeading(phone, 'Home')).toBeVisible();
   const alexResponse = await phone.faults.holdNextResponse('GET /me');
-  await resumeApp(phone);
+  // A change always starts a new call, whereas resuming the app may reuse one that is in flight.
+  await sam.api.PATCH('/me', { body: { displayName: 'Sammy' } });
   await alexResponse.waitForServer();
   await confirmSettingsAction(phone, 'Sign out');
   await signInThroughUi(phone, server, robinEmail);
