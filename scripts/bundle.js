@@ -19,6 +19,8 @@ function buildBundle(platform) {
   const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.jsbundle`);
   const options = [
     '--dev=false',
+    // Metro's cache outlives a change to babel.config.js.
+    '--reset-cache',
     '--entry-file=index.js',
     `--platform=${platform}`,
     `--bundle-output=${bundlePath}`,
@@ -44,8 +46,8 @@ for (const platform of ['android', 'ios']) {
   console.log(
     `${platform}: ${formatSize(bundleBytes)} of JavaScript, ${formatSize(bytecodeBytes)} of bytecode`,
   );
-  if (bundleBytes > MAX_BUNDLE_BYTES) {
-    console.error(`${bundlePath} exceeds the limit of ${formatSize(MAX_BUNDLE_BYTES)}.`);
+  if (Math.max(bundleBytes, bytecodeBytes) > MAX_BUNDLE_BYTES) {
+    console.error(`The ${platform} bundle exceeds the limit of ${formatSize(MAX_BUNDLE_BYTES)}.`);
     process.exitCode = 1;
   }
 }
